@@ -1,0 +1,11 @@
+import { createStore } from 'zustand/vanilla';
+
+export function createSnackbarStore() {
+  return createStore((set) => ({
+    message: { id: 0, text: '', isError: false },
+    isVisible: false,
+    showSnackbar: (text, { isError = false } = {}) =>
+      set(({ message }) => ({ message: { id: message.id + 1, text, isError }, isVisible: true })),
+    hideSnackbar: () => set({ isVisible: false }),
+  }));
+}
