@@ -1,0 +1,28 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import { createFakeServices } from './fakes/createFakeServices';
+import { SAMPLES } from './fixtures/samples';
+import { seedDatabase } from './fixtures/seedDatabase';
+
+async function openPreviewDatabase({ database, sample }) {
+  if (database === 'failing') throw new Error('openDatabase failed because database=failing');
+  if (database === 'newer') {
+    const newerConnection = await openDatabaseAsync(':memory:');
+    await newerConnection.execAsync('PRAGMA user_version = 9999');
+    return newerConnection;
+  }
+
+  const connection = await openDatabaseAsync('tabifuda.db');
+  if (sample) await seedDatabase(connection, { trips: SAMPLES[sample]() });
+  return connection;
+}
+
+/** Creates the preview's services: real SQLite, and a fake for each other device feature. */
+export function createDevServices(options) {
+  const services = createFakeServices(options);
+  document.addEventListener('visibilitychange', () =>
+    services.appState.setState(document.hidden ? 'background' : 'active'),
+  );
+
+  return { ...services, openDatabase: () => openPreviewDatabase(options) };
+}

@@ -1,0 +1,53 @@
+import { Children } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { colors, radii, spacing } from '../../styles/tokens';
+import { AppText } from './AppText';
+import { IconTile } from './IconTile';
+import { Overlay } from './Overlay';
+
+/** A centred dialog, open while mounted. `actions` is an array of buttons, the main one last. */
+export function Dialog({ icon, iconColor, title, message, actions, onDismiss, children }) {
+  return (
+    <Overlay onDismiss={onDismiss} contentStyle={styles.surface}>
+      <ScrollView
+        role="dialog"
+        aria-label={title}
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <View style={styles.heading}>
+          {icon && <IconTile icon={icon} color={iconColor} size={56} />}
+          <AppText role="heading" variant="header" fontSize={18} align="center">
+            {title}
+          </AppText>
+          {Boolean(message) && (
+            <AppText variant="small" color={colors.supportingText} align="center">
+              {message}
+            </AppText>
+          )}
+        </View>
+        {children}
+        <View style={styles.actions}>
+          {Children.map(actions, (action) => action && <View style={styles.action}>{action}</View>)}
+        </View>
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: {
+    width: '88%',
+    maxWidth: 400,
+    borderWidth: 1,
+    borderColor: colors.strongBorder,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.panel,
+  },
+  content: { gap: spacing.lg, padding: spacing.xl, paddingTop: spacing.xxl },
+  heading: { alignItems: 'center', gap: spacing.md },
+  actions: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm },
+  action: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+});

@@ -1,0 +1,17 @@
+import { useContext } from 'react';
+import { useStore } from 'zustand';
+
+import { StoreContext } from '../context/StoreContext';
+
+/** Subscribes to `selector` on the store `storeName` of `createStores`. */
+export function useNamedStore(storeName, selector) {
+  return useStore(useContext(StoreContext)[storeName], selector);
+}
+
+export const useTripStore = (selector) => useNamedStore('tripStore', selector);
+export const usePreferenceStore = (selector) => useNamedStore('preferenceStore', selector);
+export const useClockStore = (selector) => useNamedStore('clockStore', selector);
+export const useSnackbarStore = (selector) => useNamedStore('snackbarStore', selector);
+
+export const useActiveTrip = () => useTripStore((state) => state.activeTrip);
+export const useToday = () => useClockStore((state) => state.today);

@@ -1,0 +1,3 @@
+import { TripOverviewScreen } from '../../screens/TripOverviewScreen';
+
+export const bookletRoutes = [{ name: 'TripOverview', component: TripOverviewScreen }];

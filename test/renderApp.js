@@ -1,0 +1,12 @@
+import { render, screen } from '@testing-library/react-native';
+
+import { App } from '../App';
+import { createTestServices } from './createTestServices';
+
+/** Renders the whole App and waits for its first screen. Takes the options of `createTestServices`. */
+export async function renderApp(options) {
+  const { connection, services } = await createTestServices(options);
+  render(<App services={services} />);
+  await screen.findAllByRole('heading');
+  return { connection, services };
+}

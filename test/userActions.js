@@ -1,0 +1,22 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+/** Presses the last match, which is the one in an open dialog or sheet if there is one. */
+export async function pressByRole(role, name) {
+  const elements = await screen.findAllByRole(role, { name });
+  await fireEventAsync.press(elements.at(-1));
+}
+
+export const pressButton = (name) => pressByRole('button', name);
+export const openTab = (name) => pressByRole('tab', name);
+export const selectRadio = (name) => pressByRole('radio', name);
+
+export async function enterText(label, text) {
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Opens the date or time control named `label` and confirms the wall-clock string `value`. */
+export async function pickDateTime(label, value) {
+  await pressButton(new RegExp(`^${label}: `));
+  await enterText('Picker value', value);
+  await pressButton('Done');
+}
