@@ -2,8 +2,15 @@ import { registerRootComponent } from 'expo';
 
 import { App } from '../App';
 import { createDevServices } from './createDevServices';
+import { PreviewShell } from './preview/PreviewShell';
 
 const options = Object.fromEntries(new URLSearchParams(window.location.search));
-const services = createDevServices(options);
+const isDesktopWindow = window.innerWidth >= 800 && window.innerHeight >= 500;
 
-registerRootComponent(() => <App services={services} />);
+// The shell loads this entry again in a phone-sized frame, where it takes the second branch.
+if (isDesktopWindow) {
+  registerRootComponent(() => <PreviewShell initialOptions={options} />);
+} else {
+  const services = createDevServices(options);
+  registerRootComponent(() => <App services={services} />);
+}

@@ -17,6 +17,14 @@ jest.mock('react-native-reanimated', () => ({
 }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 
+// FlashList draws only the rows that fit its measured size.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 2000 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 2000 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
+}));
+
 // react-native-element-dropdown opens only after it has measured its button.
 MockNativeMethods.measureInWindow.mockImplementation((callback) => callback(0, 0, 320, 52));
 

@@ -1,9 +1,12 @@
+function compareKeys(left, right) {
+  if (left.key === right.key) return 0;
+  return left.key < right.key ? -1 : 1;
+}
+
 /** Returns a stably sorted copy of `items`, ascending by the string or number from `getKey`. */
 export function sortBy(items, getKey) {
-  return [...items].sort((left, right) => {
-    const leftKey = getKey(left);
-    const rightKey = getKey(right);
-    if (leftKey === rightKey) return 0;
-    return leftKey < rightKey ? -1 : 1;
-  });
+  return items
+    .map((item) => ({ item, key: getKey(item) }))
+    .sort(compareKeys)
+    .map(({ item }) => item);
 }

@@ -1,3 +1,5 @@
+import { createFakeScreenController } from '../createFakeScreenController';
+
 export function createCardsFakes() {
-  return {};
+  return { screenController: createFakeScreenController() };
 }

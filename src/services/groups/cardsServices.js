@@ -1,3 +1,5 @@
+import { createScreenController } from '../screenController';
+
 export function createCardsServices() {
-  return {};
+  return { screenController: createScreenController() };
 }

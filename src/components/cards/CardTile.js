@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { cardColors, radii, spacing } from '../../styles/tokens';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { Touchable } from '../common/Touchable';
+import { CARD_ICONS } from './cardIcons';
+import { CardTags } from './CardTags';
+
+export function CardTile({ card, description, onPress }) {
+  const { t } = useTranslation();
+  const { kind } = card.ref;
+  const kindColor = card.isSevere ? cardColors.severe : cardColors.label;
+
+  return (
+    <Touchable style={styles.tile} onPress={onPress}>
+      <View style={styles.header}>
+        <View style={styles.labels}>
+          <Icon name={CARD_ICONS[kind]} size={17} color={kindColor} />
+          <AppText variant="smallStrong" color={kindColor} style={styles.kind}>
+            {t(`cards.kinds.${kind}`)}
+          </AppText>
+          <CardTags card={card} />
+        </View>
+        <Icon name="expand" size={18} color={cardColors.supportingText} />
+      </View>
+      <AppText
+        variant="header"
+        fontSize={21}
+        color={cardColors.text}
+        languageCode={card.title.languageCode}
+        numberOfLines={2}
+      >
+        {card.title.text ?? t('cards.untitled')}
+      </AppText>
+      {Boolean(description) && (
+        <AppText variant="caption" color={cardColors.supportingText} numberOfLines={2}>
+          {description}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.panel,
+    backgroundColor: cardColors.background,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: spacing.xs },
+  labels: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  kind: { flexGrow: 1, flexShrink: 1 },
+});

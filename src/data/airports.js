@@ -1,0 +1,12 @@
+let airportsByCode = null;
+
+/** The table is required on first use, which keeps it out of start-up. */
+export function listAirports() {
+  return require('./airports.json');
+}
+
+/** Returns undefined for an unknown or null `code`. `nameJa`, `cityJa` and `localName` are optional. */
+export function findAirport(code) {
+  airportsByCode ??= new Map(listAirports().map((airport) => [airport.code, airport]));
+  return airportsByCode.get(code);
+}

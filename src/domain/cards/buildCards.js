@@ -1,0 +1,49 @@
+import { sortBy } from '../../utils/sortBy';
+import { buildCheckInCard } from './buildCheckInCard';
+import {
+  buildAirportDestinationCard,
+  buildPlaceDestinationCard,
+  buildStayDestinationCard,
+  departsFromAbroad,
+} from './buildDestinationCards';
+import { buildImmigrationCard } from './buildImmigrationCard';
+
+// Sorts after every date and time.
+const UNSCHEDULED = '~';
+
+const listStays = (trip) => sortBy(trip.stays, (stay) => stay.checkIn);
+
+// The kinds of card that a trip has one of per row, in display order.
+const ROW_CARD_KINDS = {
+  checkIn: { listRows: listStays, buildRowCard: buildCheckInCard },
+  stayDestination: { listRows: listStays, buildRowCard: buildStayDestinationCard },
+  placeDestination: {
+    listRows: (trip) =>
+      sortBy(
+        trip.places.filter((place) => place.isDestinationCard),
+        (place) => (place.date ?? UNSCHEDULED) + (place.time ?? UNSCHEDULED),
+      ),
+    buildRowCard: buildPlaceDestinationCard,
+  },
+  airportDestination: {
+    listRows: (trip) =>
+      sortBy(trip.flights.filter(departsFromAbroad), (flight) => flight.departLocal),
+    buildRowCard: buildAirportDestinationCard,
+  },
+};
+
+/** Builds every card of `trip`. Without `languageCode`, each is in the language of its country. */
+export function buildCards(trip, languageCode) {
+  const rowCards = Object.values(ROW_CARD_KINDS).flatMap(({ listRows, buildRowCard }) =>
+    listRows(trip).map((row) => buildRowCard(trip, row, languageCode)),
+  );
+  return [buildImmigrationCard(trip, languageCode), ...rowCards];
+}
+
+/** Builds the one card of `trip` with the ref `{ kind, rowId }`, or returns null if it has none. */
+export function buildTripCard(trip, { kind, rowId }, languageCode) {
+  if (kind === 'immigration') return buildImmigrationCard(trip, languageCode);
+  const { listRows, buildRowCard } = ROW_CARD_KINDS[kind];
+  const row = listRows(trip).find(({ id }) => id === rowId);
+  return row ? buildRowCard(trip, row, languageCode) : null;
+}

@@ -1,0 +1,94 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionList, StyleSheet, View } from 'react-native';
+
+import { CardTile } from '../components/cards/CardTile';
+import { describeCard } from '../components/cards/describeCard';
+import { LanguageSheet } from '../components/common/LanguageSheet';
+import { PickerPill } from '../components/common/PickerPill';
+import { Screen } from '../components/common/Screen';
+import { ScreenHeader } from '../components/common/ScreenHeader';
+import { SectionTitle } from '../components/common/SectionTitle';
+import { getInterfaceName } from '../data/getInterfaceName';
+import { getLanguage } from '../data/languages';
+import { buildCards } from '../domain/cards/buildCards';
+import { useShowCard } from '../hooks/useShowCard';
+import { useActiveTrip } from '../hooks/useStores';
+import { spacing } from '../styles/tokens';
+
+function groupByType(cards) {
+  const types = [...new Set(cards.map((card) => card.type))];
+  return types.map((type) => ({ key: type, data: cards.filter((card) => card.type === type) }));
+}
+
+export function CardsScreen() {
+  const { t, i18n } = useTranslation();
+  const trip = useActiveTrip();
+  const showCard = useShowCard();
+  // A null languageCode leaves each card in the language of its own country.
+  const [languageCode, setLanguageCode] = useState(null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const sections = useMemo(
+    () => (trip ? groupByType(buildCards(trip, languageCode)) : []),
+    [trip, languageCode],
+  );
+  const languageName = languageCode
+    ? getInterfaceName(getLanguage(languageCode), i18n.language)
+    : t('cards.localLanguage');
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <ScreenHeader title={t('cards.title')}>
+          <PickerPill
+            label={t('common.language')}
+            valueText={languageName}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        </ScreenHeader>
+      }
+    >
+      <SectionList
+        sections={sections}
+        stickySectionHeadersEnabled={false}
+        initialNumToRender={16}
+        contentContainerStyle={styles.list}
+        renderSectionHeader={({ section }) => (
+          <View style={styles.cell}>
+            <SectionTitle title={t(`cards.sections.${section.key}`)} />
+          </View>
+        )}
+        renderItem={({ item: card }) => (
+          <View style={styles.cell}>
+            <CardTile
+              card={card}
+              description={describeCard(card, trip, i18n)}
+              onPress={() => showCard(card.ref, languageCode)}
+            />
+          </View>
+        )}
+      />
+      {isSheetOpen && (
+        <LanguageSheet
+          countryCode={trip?.destinationCode}
+          leadingOptions={[
+            {
+              value: null,
+              label: t('cards.localLanguage'),
+              subtitle: t('cards.localLanguageHint'),
+            },
+          ]}
+          selectedValue={languageCode}
+          onSelect={setLanguageCode}
+          onDismiss={() => setIsSheetOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  cell: { paddingBottom: spacing.md },
+});

@@ -1,0 +1,65 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CardView } from '../components/cards/CardView';
+import { ReactionHelpLink } from '../components/cards/ReactionHelpLink';
+import { ShowModeControl } from '../components/cards/ShowModeControl';
+import { ShowModeFrame } from '../components/cards/ShowModeFrame';
+import { ShowModeNavigation } from '../components/cards/ShowModeNavigation';
+import { buildCard } from '../domain/cards/buildCard';
+import { useShowModeLayout } from '../hooks/useShowModeLayout';
+import { useActiveTrip } from '../hooks/useStores';
+
+export function ShowModeScreen({ navigation, route }) {
+  const { cardRef, languageCode } = route.params;
+  const { t } = useTranslation();
+  const trip = useActiveTrip();
+  const isFocused = useIsFocused();
+  const { isLandscape, areControlsIconOnly, heroArea } = useShowModeLayout();
+  const [isGlossVisible, setIsGlossVisible] = useState(false);
+  const [isTurned, setIsTurned] = useState(false);
+  const card = useMemo(() => buildCard(trip, cardRef, languageCode), [trip, cardRef, languageCode]);
+
+  // The card's row can be deleted in an editor that was opened from the card.
+  useEffect(() => {
+    if (!card && isFocused) navigation.goBack();
+  }, [card, isFocused, navigation]);
+
+  if (!card) return null;
+
+  return (
+    <ShowModeFrame
+      isLandscape={isLandscape}
+      navigationControls={
+        <ShowModeNavigation
+          card={card}
+          isLandscape={isLandscape}
+          onSelectLanguage={(code) => navigation.setParams({ languageCode: code })}
+        />
+      }
+      displayControls={
+        <>
+          <ShowModeControl
+            icon="language"
+            label={t('showMode.gloss')}
+            isIconOnly={areControlsIconOnly}
+            isOn={isGlossVisible}
+            onPress={() => setIsGlossVisible(!isGlossVisible)}
+          />
+          <ShowModeControl
+            icon="sync"
+            label={t('showMode.turn')}
+            isIconOnly={areControlsIconOnly}
+            isOn={isTurned}
+            onPress={() => setIsTurned(!isTurned)}
+          />
+        </>
+      }
+    >
+      <CardView card={card} heroArea={heroArea} isGlossVisible={isGlossVisible} isTurned={isTurned}>
+        {card.type === 'allergy' && card.isSevere && <ReactionHelpLink allergyCard={card} />}
+      </CardView>
+    </ShowModeFrame>
+  );
+}
