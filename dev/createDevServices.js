@@ -19,7 +19,7 @@ async function openPreviewDatabase({ database, sample }) {
 
 /** Creates the preview's services: real SQLite, and a fake for each other device feature. */
 export function createDevServices(options) {
-  const services = createFakeServices(options);
+  const services = createFakeServices({ ...options, storage: window.localStorage });
   document.addEventListener('visibilitychange', () =>
     services.appState.setState(document.hidden ? 'background' : 'active'),
   );
