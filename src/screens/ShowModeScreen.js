@@ -7,6 +7,7 @@ import { ReactionHelpLink } from '../components/cards/ReactionHelpLink';
 import { ShowModeControl } from '../components/cards/ShowModeControl';
 import { ShowModeFrame } from '../components/cards/ShowModeFrame';
 import { ShowModeNavigation } from '../components/cards/ShowModeNavigation';
+import { ReadAloudControl } from '../components/speech/ReadAloudControl';
 import { buildCard } from '../domain/cards/buildCard';
 import { useShowModeLayout } from '../hooks/useShowModeLayout';
 import { useActiveTrip } from '../hooks/useStores';
@@ -40,6 +41,7 @@ export function ShowModeScreen({ navigation, route }) {
       }
       displayControls={
         <>
+          <ReadAloudControl card={card} isIconOnly={areControlsIconOnly} />
           <ShowModeControl
             icon="language"
             label={t('showMode.gloss')}

@@ -1,3 +1,5 @@
-export function createPhrasesFakes() {
-  return {};
+import { createFakeSpeech } from '../createFakeSpeech';
+
+export function createPhrasesFakes(options) {
+  return { speech: createFakeSpeech(options) };
 }

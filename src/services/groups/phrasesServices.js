@@ -1,3 +1,5 @@
+import { createSpeech } from '../speech';
+
 export function createPhrasesServices() {
-  return {};
+  return { speech: createSpeech() };
 }

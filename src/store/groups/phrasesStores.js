@@ -1,3 +1,5 @@
-export async function createPhrasesStores() {
-  return {};
+import { createSpeechStore } from '../speechStore';
+
+export async function createPhrasesStores(database, services) {
+  return { speechStore: createSpeechStore(services) };
 }
