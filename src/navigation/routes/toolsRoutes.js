@@ -1,1 +1,3 @@
-export const toolsRoutes = [];
+import { ToolsScreen } from '../../screens/ToolsScreen';
+
+export const toolsRoutes = [{ name: 'Tools', component: ToolsScreen }];
