@@ -55,6 +55,34 @@ export function shiftDate(date, dayCount) {
   return `${shifted.getFullYear()}-${padTwoDigits(shifted.getMonth() + 1)}-${padTwoDigits(shifted.getDate())}`;
 }
 
+/** Moves the wall clock `dateTime` by the integer `hourCount`. */
+export function shiftHours(dateTime, hourCount) {
+  const [hour, minute] = getTimePart(dateTime).split(':');
+  const totalHours = Number(hour) + hourCount;
+  const dayCount = Math.floor(totalHours / 24);
+  return joinDateTime(
+    shiftDate(getDatePart(dateTime), dayCount),
+    `${padTwoDigits(totalHours - dayCount * 24)}:${minute}`,
+  );
+}
+
+/** Lists the dates from `startDate` up to, and not including, `stopDate`. */
+export function listDates(startDate, stopDate) {
+  const dates = [];
+  for (let date = startDate; date < stopDate; date = shiftDate(date, 1)) dates.push(date);
+  return dates;
+}
+
+/** Returns the earlier of two dates or date-times. */
+export function pickEarlier(left, right) {
+  return left < right ? left : right;
+}
+
+/** Returns the later of two dates or date-times. */
+export function pickLater(left, right) {
+  return left > right ? left : right;
+}
+
 /** Returns `endDate` minus `startDate` in days; negative when `endDate` is earlier. */
 export function countDaysBetween(startDate, endDate) {
   return differenceInCalendarDays(toLocalNoon(endDate), toLocalNoon(startDate));

@@ -12,6 +12,12 @@ export function formatWeekday(date, language) {
   return WEEKDAYS[language][getWeekdayIndex(date)];
 }
 
+/** `5月` or `May` */
+export function formatMonth(date, language) {
+  const { month } = splitDate(date);
+  return language === 'ja' ? `${month}月` : ENGLISH_MONTHS[month - 1];
+}
+
 /** `5月3日` or `3 May` */
 export function formatMonthDay(date, language) {
   const { month, day } = splitDate(date);
