@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 
 import { App } from '../App';
 import { createDevServices } from './createDevServices';
+import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
 import { PreviewShell } from './preview/PreviewShell';
 
 const options = Object.fromEntries(new URLSearchParams(window.location.search));
@@ -11,6 +12,9 @@ const isDesktopWindow = window.innerWidth >= 800 && window.innerHeight >= 500;
 if (isDesktopWindow) {
   registerRootComponent(() => <PreviewShell initialOptions={options} />);
 } else {
-  const services = createDevServices(options);
+  const services = {
+    ...createDevServices({ speechDurationMs: 2500, ...options }),
+    DateTimePicker: FakeDateTimePicker,
+  };
   registerRootComponent(() => <App services={services} />);
 }

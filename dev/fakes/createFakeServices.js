@@ -1,6 +1,5 @@
 import { createFakeAppState } from './createFakeAppState';
 import { createFakeClock } from './createFakeClock';
-import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { createTripsFakes } from './groups/tripsFakes';
 import { createCardsFakes } from './groups/cardsFakes';
 import { createPhrasesFakes } from './groups/phrasesFakes';
@@ -8,13 +7,12 @@ import { createToolsFakes } from './groups/toolsFakes';
 import { createPassportFakes } from './groups/passportFakes';
 import { createTransferFakes } from './groups/transferFakes';
 
-/** Creates every service except `openDatabase`. `options` has the preview's URL parameters. */
+/** Creates the fakes that run without React. `options` has the preview's URL parameters. */
 export function createFakeServices(options = {}) {
   return {
     appState: createFakeAppState(),
     clock: createFakeClock(options),
     createId: () => crypto.randomUUID(),
-    DateTimePicker: FakeDateTimePicker,
     locale: { getLanguageCode: () => options.locale ?? 'ja' },
     ...createTripsFakes(options),
     ...createCardsFakes(options),

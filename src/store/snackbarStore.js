@@ -4,8 +4,14 @@ export function createSnackbarStore() {
   return createStore((set) => ({
     message: { id: 0, text: '', isError: false },
     isVisible: false,
-    showSnackbar: (text, { isError = false } = {}) =>
-      set(({ message }) => ({ message: { id: message.id + 1, text, isError }, isVisible: true })),
+    showSnackbar: (
+      text,
+      { isError = false, icon = isError ? 'alert-circle' : 'checkmark-circle' } = {},
+    ) =>
+      set(({ message }) => ({
+        message: { id: message.id + 1, text, isError, icon },
+        isVisible: true,
+      })),
     hideSnackbar: () => set({ isVisible: false }),
   }));
 }

@@ -8,7 +8,7 @@ import { cardColors, colors, radii, spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-const SUCCESS_DURATION_MS = 3000;
+const DEFAULT_DURATION_MS = 4500;
 const ERROR_DURATION_MS = 7000;
 // The height of the tab bar or an editor's footer.
 const BOTTOM_BAR_CLEARANCE = 72;
@@ -27,15 +27,12 @@ export function SnackbarHost() {
       <Snackbar
         key={message.id}
         visible={isVisible}
-        duration={message.isError ? ERROR_DURATION_MS : SUCCESS_DURATION_MS}
+        duration={message.isError ? ERROR_DURATION_MS : DEFAULT_DURATION_MS}
         onDismiss={hideSnackbar}
         style={styles.snackbar}
       >
         <View style={styles.content}>
-          <Icon
-            name={message.isError ? 'alert-circle' : 'checkmark-circle'}
-            color={message.isError ? cardColors.severe : colors.onAccent}
-          />
+          <Icon name={message.icon} color={message.isError ? cardColors.severe : colors.onAccent} />
           <AppText variant="small" color={colors.onAccent} numberOfLines={5} style={styles.text}>
             {message.text}
           </AppText>
