@@ -1,1 +1,3 @@
-export const passportRoutes = [];
+import { SettingsScreen } from '../../screens/SettingsScreen';
+
+export const passportRoutes = [{ name: 'Settings', component: SettingsScreen }];
