@@ -62,6 +62,15 @@ export function updateTrip(connection, tripId, values) {
   return updateRecord(connection, 'trips', tripId, values);
 }
 
+/** Rejects when `tripId` is not the active trip, which rolls back an edit queued before a switch. */
+export async function markActiveTripUpdated(connection, tripId, updatedAt) {
+  const { changes } = await connection.runAsync(
+    "UPDATE trips SET updatedAt = ? WHERE id = ? AND status = 'active'",
+    [updatedAt, tripId],
+  );
+  if (changes === 0) throw new Error(`trip ${tripId} is not active`);
+}
+
 export function deleteTrip(connection, tripId) {
   return connection.runAsync('DELETE FROM trips WHERE id = ?', [tripId]);
 }

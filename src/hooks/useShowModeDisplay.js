@@ -18,6 +18,7 @@ export function useShowModeDisplay(isShowMode) {
 
     return () => {
       unsubscribe();
+      screenController.setOrientation('portrait');
       screenController.setKeptAwake(false);
       screenController.setBrightnessRaised(false);
     };

@@ -23,13 +23,14 @@ function toWallClockValue(instant, mode) {
 }
 
 // The declarative Android component reopens whenever a callback's identity changes.
-function AndroidPicker({ mode, value, onConfirm, onDismiss }) {
+function AndroidPicker({ mode, value, isYearFirst, onConfirm, onDismiss }) {
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       mode,
       value: toInstant(value, mode),
       timeZoneName: 'UTC',
       is24Hour: true,
+      startOnYearSelection: isYearFirst,
       onValueChange: (event, instant) => onConfirm(toWallClockValue(instant, mode)),
       onDismiss,
       onError: onDismiss,
@@ -38,7 +39,10 @@ function AndroidPicker({ mode, value, onConfirm, onDismiss }) {
 
   useEffect(() => {
     openDialog();
-  }, []);
+    return () => {
+      DateTimePickerAndroid.dismiss(mode);
+    };
+  }, [mode]);
 
   return null;
 }

@@ -31,7 +31,7 @@ export function createTripStore(database, { clock, createId }) {
       return commit(
         async (connection) => {
           await task(connection, tripId);
-          await tripRepository.updateTrip(connection, tripId, { updatedAt: getTimestamp() });
+          await tripRepository.markActiveTripUpdated(connection, tripId, getTimestamp());
         },
         async (connection) => ({ activeTrip: await tripRepository.findActiveTrip(connection) }),
       );
