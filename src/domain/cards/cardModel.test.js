@@ -1,0 +1,34 @@
+import { createBundledLines } from './cardModel';
+
+const TEXTS = { ja: '卵', en: 'Egg', fr: 'Œuf' };
+
+function listRolesAndTexts(languageCode) {
+  return createBundledLines(languageCode, (code) => TEXTS[code]).map(({ role, text }) => [
+    role,
+    text,
+  ]);
+}
+
+describe('createBundledLines', () => {
+  it('puts English and the Japanese gloss under the card language', () => {
+    expect(listRolesAndTexts('fr')).toEqual([
+      ['primary', 'Œuf'],
+      ['translation', 'Egg'],
+      ['gloss', '卵'],
+    ]);
+  });
+
+  it('prints English once when it is the card language', () => {
+    expect(listRolesAndTexts('en')).toEqual([
+      ['primary', 'Egg'],
+      ['gloss', '卵'],
+    ]);
+  });
+
+  it('falls back to English alone when the translation is missing', () => {
+    expect(listRolesAndTexts('th')).toEqual([
+      ['primary', 'Egg'],
+      ['gloss', '卵'],
+    ]);
+  });
+});

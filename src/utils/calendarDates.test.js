@@ -1,0 +1,65 @@
+import {
+  countDaysBetween,
+  getWeekdayIndex,
+  isValidDate,
+  isValidDateTime,
+  shiftDate,
+  toWallClock,
+} from './calendarDates';
+
+describe('isValidDate', () => {
+  it.each(['2027-05-03', '2028-02-29', '1948-05-02'])('accepts %s', (text) => {
+    expect(isValidDate(text)).toBe(true);
+  });
+
+  it.each(['2027-02-29', '2027-13-01', '2027-5-3', '2027/05/03', ''])('rejects "%s"', (text) => {
+    expect(isValidDate(text)).toBe(false);
+  });
+});
+
+describe('isValidDateTime', () => {
+  it('accepts a time that daylight saving skips in Paris', () => {
+    expect(isValidDateTime('2027-03-28T02:30')).toBe(true);
+  });
+
+  it.each(['2027-05-03', '2027-05-03T24:00', '2027-05-03T09:00Z'])('rejects %s', (text) => {
+    expect(isValidDateTime(text)).toBe(false);
+  });
+});
+
+describe('shiftDate', () => {
+  it.each([
+    ['2027-12-31', 1, '2028-01-01'],
+    ['2028-03-01', -1, '2028-02-29'],
+    ['2027-03-27', 2, '2027-03-29'],
+    ['2027-10-30', 2, '2027-11-01'],
+  ])('moves %s by %i days to %s', (date, dayCount, expectedDate) => {
+    expect(shiftDate(date, dayCount)).toBe(expectedDate);
+  });
+});
+
+describe('countDaysBetween', () => {
+  it.each([
+    ['2027-05-03', '2027-05-03', 0],
+    ['2027-03-27', '2027-03-29', 2],
+    ['2027-05-03', '2027-05-02', -1],
+  ])('counts %s to %s as %i', (startDate, endDate, expectedCount) => {
+    expect(countDaysBetween(startDate, endDate)).toBe(expectedCount);
+  });
+});
+
+describe('getWeekdayIndex', () => {
+  it('returns 1 for a Monday', () => {
+    expect(getWeekdayIndex('2027-05-03')).toBe(1);
+  });
+});
+
+describe('toWallClock', () => {
+  it.each([
+    ['Asia/Tokyo', '2027-05-04T00:05'],
+    ['Europe/Paris', '2027-05-03T17:05'],
+    ['Pacific/Honolulu', '2027-05-03T05:05'],
+  ])('reads 15:05 UTC on 3 May in %s as %s', (timeZone, expectedDateTime) => {
+    expect(toWallClock(Date.UTC(2027, 4, 3, 15, 5), timeZone)).toBe(expectedDateTime);
+  });
+});
