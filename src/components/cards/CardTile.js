@@ -8,18 +8,17 @@ import { Touchable } from '../common/Touchable';
 import { CARD_ICONS } from './cardIcons';
 import { CardTags } from './CardTags';
 
-export function CardTile({ card, description, onPress }) {
+export function CardTile({ card, label, icon = CARD_ICONS[card.ref.kind], description, onPress }) {
   const { t } = useTranslation();
-  const { kind } = card.ref;
   const kindColor = card.isSevere ? cardColors.severe : cardColors.label;
 
   return (
     <Touchable style={styles.tile} onPress={onPress}>
       <View style={styles.header}>
         <View style={styles.labels}>
-          <Icon name={CARD_ICONS[kind]} size={17} color={kindColor} />
+          <Icon name={icon} size={17} color={kindColor} />
           <AppText variant="smallStrong" color={kindColor} style={styles.kind}>
-            {t(`cards.kinds.${kind}`)}
+            {label ?? t(`cards.kinds.${card.ref.kind}`)}
           </AppText>
           <CardTags card={card} />
         </View>

@@ -2,6 +2,7 @@ import { countNights, countTripDays } from '../../domain/trips/durations';
 import { findReturnFlight } from '../../domain/trips/flights';
 import { getDatePart, getTimePart } from '../../utils/calendarDates';
 import { formatMonthDay } from '../../utils/formatDates';
+import { describeDietProfile } from '../allergy/describeDietProfile';
 
 function listDetails({ ref, row, title }, trip, { t, language }) {
   switch (ref.kind) {
@@ -32,6 +33,8 @@ function listDetails({ ref, row, title }, trip, { t, language }) {
           time: getTimePart(row.departLocal),
         }),
       ];
+    case 'allergy':
+      return [t('allergy.cardSummary', describeDietProfile(row, { t, language }))];
     default:
       throw new Error(`card kind ${ref.kind} has no description`);
   }

@@ -1,4 +1,6 @@
 import { sortBy } from '../../utils/sortBy';
+import { hasRestriction } from '../allergy/severity';
+import { buildAllergyCard } from './buildAllergyCard';
 import { buildCheckInCard } from './buildCheckInCard';
 import {
   buildAirportDestinationCard,
@@ -30,20 +32,27 @@ const ROW_CARD_KINDS = {
       sortBy(trip.flights.filter(departsFromAbroad), (flight) => flight.departLocal),
     buildRowCard: buildAirportDestinationCard,
   },
+  allergy: {
+    listRows: (trip) => trip.dietProfiles.filter(hasRestriction),
+    buildRowCard: buildAllergyCard,
+  },
 };
 
-/** Builds every card of `trip`. Without `languageCode`, each is in the language of its country. */
-export function buildCards(trip, languageCode) {
+/**
+ * Builds every card of `trip`. Without `languageCode`, each is in the language of its country.
+ * Allergy cards belong to `currentCountryCode`, which defaults to the trip's destination.
+ */
+export function buildCards(trip, languageCode, currentCountryCode) {
   const rowCards = Object.values(ROW_CARD_KINDS).flatMap(({ listRows, buildRowCard }) =>
-    listRows(trip).map((row) => buildRowCard(trip, row, languageCode)),
+    listRows(trip).map((row) => buildRowCard(trip, row, languageCode, currentCountryCode)),
   );
   return [buildImmigrationCard(trip, languageCode), ...rowCards];
 }
 
-/** Builds the one card of `trip` with the ref `{ kind, rowId }`, or returns null if it has none. */
-export function buildTripCard(trip, { kind, rowId }, languageCode) {
+/** Builds the one card of `trip` that the ref names, or returns null if it has none. */
+export function buildTripCard(trip, { kind, rowId, countryCode }, languageCode) {
   if (kind === 'immigration') return buildImmigrationCard(trip, languageCode);
   const { listRows, buildRowCard } = ROW_CARD_KINDS[kind];
   const row = listRows(trip).find(({ id }) => id === rowId);
-  return row ? buildRowCard(trip, row, languageCode) : null;
+  return row ? buildRowCard(trip, row, languageCode, countryCode) : null;
 }
