@@ -48,5 +48,11 @@ export const PREVIEW_CONTROLS = [
     defaultLabel: 'available',
     values: ['unavailable', 'failing'],
   },
+  {
+    name: 'clipboard',
+    label: 'Clipboard text',
+    defaultLabel: 'empty',
+    values: ['12,50 €', '₩35,000', '250k', '3万円', 'hello'],
+  },
   { name: 'database', label: 'Database', defaultLabel: 'working', values: ['failing', 'newer'] },
 ];
