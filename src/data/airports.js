@@ -10,3 +10,10 @@ export function findAirport(code) {
   airportsByCode ??= new Map(listAirports().map((airport) => [airport.code, airport]));
   return airportsByCode.get(code);
 }
+
+/** Returns `{ name, city }` in the interface `language`, or in English where Japanese is missing. */
+export function getAirportNames({ nameJa, cityJa, nameEn, cityEn }, language) {
+  return language === 'ja' && nameJa
+    ? { name: nameJa, city: cityJa }
+    : { name: nameEn, city: cityEn };
+}

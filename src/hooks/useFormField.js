@@ -2,14 +2,8 @@ import { useContext, useImperativeHandle, useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_NOTE_LENGTH, MAX_TEXT_LENGTH, MAX_TRIP_DAYS } from '../config/limits';
 import { EditorContext } from '../context/EditorContext';
-
-const LIMITS_BY_ERROR = {
-  textTooLong: MAX_TEXT_LENGTH,
-  noteTooLong: MAX_NOTE_LENGTH,
-  tripTooLong: MAX_TRIP_DAYS,
-};
+import { LIMITS_BY_ERROR } from '../domain/schemas/fieldSchemas';
 
 /**
  * Connects a field component to the enclosing form. When the form focuses the field, the view at
@@ -28,7 +22,8 @@ export function useFormField({ name, label, dependentFields }) {
 
   useImperativeHandle(fieldRef, () => ({
     focus() {
-      scrollToView?.(frameRef.current);
+      // The form focuses from a timer, which can fire after the field has unmounted.
+      if (frameRef.current) scrollToView?.(frameRef.current);
       inputRef.current?.focus();
     },
   }));

@@ -1,3 +1,5 @@
-export function createTripsFakes() {
-  return {};
+import { createFakeGeocoder } from '../createFakeGeocoder';
+
+export function createTripsFakes(options) {
+  return { geocoder: createFakeGeocoder(options) };
 }

@@ -5,7 +5,10 @@ import { spacing } from '../../styles/tokens';
 import { Chip } from '../common/Chip';
 import { FieldFrame } from './FieldFrame';
 
-/** A form's single choice among a few `options`: `{ value, label }` plus any other Chip props. */
+/**
+ * A form's single choice among a few `options`: `{ value, label }` plus any other Chip props.
+ * A press calls `onSelect(value, previousValue)`.
+ */
 export function ChipField({ name, label, hint, options, onSelect }) {
   const {
     value: selectedValue,
@@ -16,7 +19,7 @@ export function ChipField({ name, label, hint, options, onSelect }) {
 
   function selectOption(value) {
     commitValue(value);
-    onSelect?.(value);
+    onSelect?.(value, selectedValue);
   }
 
   return (

@@ -9,18 +9,15 @@ import { formatDateWithWeekday, formatDateWithYear } from '../../utils/formatDat
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { Sheet } from '../common/Sheet';
+import { ClearButton } from './ClearButton';
 import { SelectBox } from './SelectBox';
 
 const DEFAULT_TIME = '12:00';
 
-function formatDate(date, today, language) {
-  const isCurrentYear = splitDate(date).year === splitDate(today).year;
-  return isCurrentYear ? formatDateWithWeekday(date, language) : formatDateWithYear(date, language);
-}
-
 /**
  * Picks a `YYYY-MM-DD` date or an `HH:mm` time, as `mode` says. While `value` is null, the picker
  * opens at `suggestedValue`. With `isClearable`, the user can set `value` back to null.
+ * `isYearFirst` is for a date that is years away, such as a date of birth.
  */
 export function DateTimeBox({
   mode = 'date',
@@ -28,6 +25,7 @@ export function DateTimeBox({
   value,
   suggestedValue,
   isClearable = false,
+  isYearFirst = false,
   hasError,
   onChange,
 }) {
@@ -38,6 +36,13 @@ export function DateTimeBox({
   const isDate = mode === 'date';
   const closePicker = () => setIsOpen(false);
 
+  function formatDate(date) {
+    const shouldShowYear = isYearFirst || splitDate(date).year !== splitDate(today).year;
+    return shouldShowYear
+      ? formatDateWithYear(date, i18n.language)
+      : formatDateWithWeekday(date, i18n.language);
+  }
+
   function confirmValue(nextValue) {
     closePicker();
     onChange(nextValue);
@@ -47,7 +52,7 @@ export function DateTimeBox({
     <>
       <SelectBox
         label={label}
-        valueText={value && isDate ? formatDate(value, today, i18n.language) : value}
+        valueText={value && isDate ? formatDate(value) : value}
         placeholder={isDate ? t('common.date') : t('common.time')}
         leading={
           <Icon
@@ -62,17 +67,12 @@ export function DateTimeBox({
         onPress={() => setIsOpen(true)}
       />
       {isClearable && Boolean(value) && (
-        <Button
-          isCompact
-          variant="plain"
-          icon="close"
-          label={t('common.clearField', { label })}
-          onPress={() => onChange(null)}
-        />
+        <ClearButton label={label} onPress={() => onChange(null)} />
       )}
       {isOpen && (
         <DateTimePicker
           mode={mode}
+          isYearFirst={isYearFirst}
           value={value ?? suggestedValue ?? (isDate ? today : DEFAULT_TIME)}
           language={i18n.language}
           accentColor={colors.accent}

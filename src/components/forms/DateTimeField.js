@@ -3,12 +3,25 @@ import { DateTimeBox } from './DateTimeBox';
 import { FieldFrame } from './FieldFrame';
 
 /** A form's date or time field. `getWarning(value)` returns a message that does not block saving. */
-export function DateTimeField({ name, label, hint, getWarning, dependentFields, ...boxProps }) {
+export function DateTimeField({
+  name,
+  label,
+  hint,
+  getWarning,
+  dependentFields,
+  onChange,
+  ...boxProps
+}) {
   const { value, errorMessage, frameRef, commitValue } = useFormField({
     name,
     label,
     dependentFields,
   });
+
+  function changeValue(nextValue) {
+    commitValue(nextValue);
+    onChange?.(nextValue);
+  }
 
   return (
     <FieldFrame
@@ -22,7 +35,7 @@ export function DateTimeField({ name, label, hint, getWarning, dependentFields, 
         label={label}
         value={value}
         hasError={Boolean(errorMessage)}
-        onChange={commitValue}
+        onChange={changeValue}
         {...boxProps}
       />
     </FieldFrame>

@@ -1,18 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../common/Button';
-import { ConfirmDialog } from '../common/ConfirmDialog';
+import { DeleteDialog } from './DeleteDialog';
 
 /** A button that calls `onDelete` after the user confirms the question in `title`. */
 export function DeleteButton({ label, title, message, onDelete }) {
-  const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
-
-  function confirmDeletion() {
-    setIsConfirming(false);
-    onDelete();
-  }
 
   return (
     <>
@@ -23,13 +16,10 @@ export function DeleteButton({ label, title, message, onDelete }) {
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <ConfirmDialog
-          isDestructive
-          icon="trash-outline"
+        <DeleteDialog
           title={title}
-          message={message ?? t('common.irreversible')}
-          confirmLabel={t('common.confirmDelete')}
-          onConfirm={confirmDeletion}
+          message={message}
+          onDelete={onDelete}
           onDismiss={() => setIsConfirming(false)}
         />
       )}

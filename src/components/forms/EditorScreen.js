@@ -14,25 +14,26 @@ import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 /**
  * The frame of every editor. `form` comes from `useEditorForm`, and `onSave(values)` receives the
  * schema's output. The screen closes when `onSave` or `deletion.onDelete` resolves, and keeps the
- * form when one rejects. `deletion` holds the props of a DeleteButton.
+ * form when one rejects. `deletion` holds the props of a DeleteButton, and `secondarySave` the
+ * `label`, `icon` and `onSave` of a second button. Either may replace going back with `closeScreen`.
  */
-export function EditorScreen({ title, form, onSave, deletion, children }) {
+export function EditorScreen({ title, form, onSave, secondarySave, deletion, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runAction = useGuardedAction();
   const isFinishedRef = useRef(false);
 
-  async function finishEditing(action) {
+  async function finishEditing(action, closeScreen = navigation.goBack) {
     // A second tap can arrive during the closing transition.
     if (isFinishedRef.current) return;
     if (await runAction(action)) {
       isFinishedRef.current = true;
-      navigation.goBack();
+      closeScreen();
     }
   }
 
-  function submitForm() {
-    return form.handleSubmit((values) => finishEditing(() => onSave(values)))();
+  function submitForm(saveValues, closeScreen) {
+    return form.handleSubmit((values) => finishEditing(() => saveValues(values), closeScreen))();
   }
 
   return (
@@ -40,12 +41,23 @@ export function EditorScreen({ title, form, onSave, deletion, children }) {
       <Screen
         isScrollable={false}
         header={<ScreenHeader title={title} />}
-        footer={<Button label={t('common.save')} onPress={submitForm} />}
+        footer={<Button label={t('common.save')} onPress={() => submitForm(onSave)} />}
       >
         <FormScrollView>
           {children}
+          {secondarySave && (
+            <Button
+              variant="secondary"
+              icon={secondarySave.icon}
+              label={secondarySave.label}
+              onPress={() => submitForm(secondarySave.onSave, secondarySave.closeScreen)}
+            />
+          )}
           {deletion && (
-            <DeleteButton {...deletion} onDelete={() => finishEditing(deletion.onDelete)} />
+            <DeleteButton
+              {...deletion}
+              onDelete={() => finishEditing(deletion.onDelete, deletion.closeScreen)}
+            />
           )}
         </FormScrollView>
       </Screen>

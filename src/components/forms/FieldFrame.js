@@ -1,16 +1,25 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors } from '../../styles/tokens';
+import { colors, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { Notice } from '../common/Notice';
 
 /** The label above a control, and its error, warning and hint below. A warning never blocks saving. */
-export function FieldFrame({ ref, label, errorMessage, warningMessage, hint, children }) {
+export function FieldFrame({ ref, label, detail, errorMessage, warningMessage, hint, children }) {
   return (
     <View ref={ref} collapsable={false} style={styles.frame}>
-      <AppText variant="caption" color={colors.supportingText} style={styles.caption}>
-        {label}
-      </AppText>
+      {Boolean(label) && (
+        <View style={[styles.caption, styles.labelRow]}>
+          <AppText variant="caption" color={colors.supportingText} style={styles.label}>
+            {label}
+          </AppText>
+          {Boolean(detail) && (
+            <AppText variant="captionStrong" color={colors.accent}>
+              {detail}
+            </AppText>
+          )}
+        </View>
+      )}
       {children}
       {Boolean(errorMessage) && <Notice isInline tone="danger" message={errorMessage} />}
       {Boolean(warningMessage) && <Notice isInline tone="warning" message={warningMessage} />}
@@ -26,4 +35,6 @@ export function FieldFrame({ ref, label, errorMessage, warningMessage, hint, chi
 const styles = StyleSheet.create({
   frame: { gap: 6 },
   caption: { paddingHorizontal: 2 },
+  labelRow: { flexDirection: 'row', gap: spacing.xs },
+  label: { flex: 1 },
 });

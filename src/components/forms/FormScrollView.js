@@ -3,6 +3,7 @@ import { useEffect, useMemo, useRef } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useAnimatedRef } from 'react-native-reanimated';
 
 import { EditorContext } from '../../context/EditorContext';
 import { spacing } from '../../styles/tokens';
@@ -14,19 +15,20 @@ const KEYBOARD_CLEARANCE = 130;
 export function FormScrollView({ children }) {
   const focusField = useRoute().params?.focusField;
   const { setFocus } = useFormContext();
-  const scrollViewRef = useRef(null);
+  const scrollViewRef = useAnimatedRef();
   const contentRef = useRef(null);
 
   const editor = useMemo(
     () => ({
       focusField,
+      scrollViewRef,
       scrollToView(view) {
         view.measureLayout(contentRef.current, (left, top) =>
           scrollViewRef.current?.scrollTo({ y: top - spacing.lg }),
         );
       },
     }),
-    [focusField],
+    [focusField, scrollViewRef],
   );
 
   useEffect(() => {

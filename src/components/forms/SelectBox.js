@@ -1,39 +1,27 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
-import { colors, spacing } from '../../styles/tokens';
-import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
-import { InputBox } from './InputBox';
+import { SelectedValue } from './SelectedValue';
 
-/** A button shaped like an input that shows `valueText` and opens a picker. */
-export function SelectBox({
-  label,
-  valueText,
-  placeholder,
-  leading,
-  trailing = <Icon name="chevron-down" size={18} />,
-  isOpen,
-  hasError,
-  ...pressableProps
-}) {
+/**
+ * A button shaped like an input that shows `valueText` and opens a picker. Without `onPress`, an
+ * ancestor handles the press. The other props are those of SelectedValue.
+ */
+export function SelectBox({ label, style, onPress, ...valueProps }) {
   const { t } = useTranslation();
-  const text = valueText ?? placeholder ?? t('common.select');
+  const text = valueProps.valueText ?? valueProps.placeholder ?? t('common.select');
+  const Container = onPress ? Touchable : View;
 
   return (
-    <Touchable aria-label={`${label}: ${text}`} {...pressableProps}>
-      <InputBox isFocused={isOpen} hasError={hasError}>
-        {leading}
-        <AppText color={valueText ? colors.text : colors.placeholder} style={styles.text}>
-          {text}
-        </AppText>
-        {trailing}
-      </InputBox>
-    </Touchable>
+    <Container
+      accessible
+      role="button"
+      aria-label={`${label}: ${text}`}
+      style={style}
+      onPress={onPress}
+    >
+      <SelectedValue {...valueProps} />
+    </Container>
   );
 }
-
-const styles = StyleSheet.create({
-  text: { flex: 1, paddingVertical: spacing.sm },
-});

@@ -1,56 +1,20 @@
-import { useState } from 'react';
-
 import { useFormField } from '../../hooks/useFormField';
 import { FieldFrame } from './FieldFrame';
-import { TextBox } from './TextBox';
+import { FieldTextBox } from './FieldTextBox';
 
 /** A form's text field. `getWarning(text)` returns a message that does not block saving. */
-export function TextField({
-  name,
-  label,
-  hint,
-  getWarning,
-  dependentFields,
-  onChangeText,
-  ...inputProps
-}) {
-  const { value, errorMessage, frameRef, inputRef, onChange, onBlur } = useFormField({
-    name,
-    label,
-    dependentFields,
-  });
-  const text = value ?? '';
-  const [input, setInput] = useState({ key: 0, defaultText: text, currentText: text });
-
-  // The input is uncontrolled, so text set by the form, not by typing, needs a new input.
-  if (text !== input.currentText) {
-    setInput({ key: input.key + 1, defaultText: text, currentText: text });
-  }
-
-  function handleChangeText(currentText) {
-    setInput({ ...input, currentText });
-    onChange(currentText);
-    onChangeText?.(currentText);
-  }
+export function TextField({ name, label, hint, getWarning, dependentFields, ...inputProps }) {
+  const { frameRef, ...field } = useFormField({ name, label, dependentFields });
 
   return (
     <FieldFrame
       ref={frameRef}
       label={label}
-      errorMessage={errorMessage}
-      warningMessage={getWarning?.(text)}
+      errorMessage={field.errorMessage}
+      warningMessage={getWarning?.(field.value ?? '')}
       hint={hint}
     >
-      <TextBox
-        key={input.key}
-        ref={inputRef}
-        label={label}
-        defaultValue={input.defaultText}
-        hasError={Boolean(errorMessage)}
-        onChangeText={handleChangeText}
-        onBlur={onBlur}
-        {...inputProps}
-      />
+      <FieldTextBox field={field} label={label} {...inputProps} />
     </FieldFrame>
   );
 }

@@ -2,7 +2,7 @@
 // null. An issue's message is a key under `validation` in the interface text.
 import * as v from 'valibot';
 
-import { MAX_NOTE_LENGTH, MAX_TEXT_LENGTH } from '../../config/limits';
+import { MAX_NOTE_LENGTH, MAX_TEXT_LENGTH, MAX_TRIP_DAYS } from '../../config/limits';
 import { COUNTRY_CODES } from '../../data/countries';
 import { isValidDate, isValidDateTime, isValidTime } from '../../utils/calendarDates';
 import {
@@ -10,6 +10,13 @@ import {
   normalizeMultilineText,
   normalizeSingleLineText,
 } from '../../utils/normalizeText';
+
+/** The `limit` that the message of each of these errors names. */
+export const LIMITS_BY_ERROR = {
+  textTooLong: MAX_TEXT_LENGTH,
+  noteTooLong: MAX_NOTE_LENGTH,
+  tripTooLong: MAX_TRIP_DAYS,
+};
 
 function checkMaxCharacters(maxLength, message) {
   return v.check((text) => text.length <= maxLength || [...text].length <= maxLength, message);

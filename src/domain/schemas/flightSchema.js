@@ -4,6 +4,7 @@ import { normalizeCode } from '../../utils/normalizeText';
 import { createOptionalTextSchema, dateTimeSchema, optionalTextSchema } from './fieldSchemas';
 
 export const FLIGHT_DIRECTIONS = ['outbound', 'return', 'other'];
+export const AIRPORT_CODE_PATTERN = /^[A-Z]{3}$/;
 
 /** Normalizes `ｎｈ　２１５便` and `NH-215` to `NH215`. */
 export function normalizeFlightNumber(text) {
@@ -12,7 +13,7 @@ export function normalizeFlightNumber(text) {
 
 const airportCodeSchema = createOptionalTextSchema(
   normalizeCode,
-  v.regex(/^[A-Z]{3}$/, 'invalidAirportCode'),
+  v.regex(AIRPORT_CODE_PATTERN, 'invalidAirportCode'),
 );
 
 // There is no order check on the two times: a flight across the date line arrives before it departs.

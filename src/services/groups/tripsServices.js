@@ -1,3 +1,6 @@
+import { GEOCODER_URL } from '../../config/geocoder';
+import { createPhotonGeocoder } from '../createPhotonGeocoder';
+
 export function createTripsServices() {
-  return {};
+  return { geocoder: createPhotonGeocoder(GEOCODER_URL) };
 }
