@@ -12,7 +12,7 @@ function getCityName(airportCode, language) {
   return (language === 'ja' && airport?.cityJa) || airport?.cityEn || airportCode;
 }
 
-/** `BKK 23:15 → NRT 07:30 (+1)`. Both ends show their date when the departure is not on `date`. */
+/** `BKK 23:15 → NRT 07:30(+1)`. Both ends show their date when the departure is not on `date`. */
 function formatFlightEnds({ fromIata, toIata, departLocal, arriveLocal }, date, language) {
   const shouldShowDates = getDatePart(departLocal) !== date;
 
@@ -20,7 +20,7 @@ function formatFlightEnds({ fromIata, toIata, departLocal, arriveLocal }, date, 
     const time = getTimePart(dateTime);
     if (shouldShowDates) return `${formatMonthDay(getDatePart(dateTime), language)} ${time}`;
     const dayOffset = countDaysBetween(date, getDatePart(dateTime));
-    return dayOffset > 0 ? `${time} (+${dayOffset})` : time;
+    return dayOffset > 0 ? `${time}(+${dayOffset})` : time;
   }
 
   const departure = joinParts([fromIata, formatDateTime(departLocal)], ' ');

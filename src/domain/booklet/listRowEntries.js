@@ -1,7 +1,7 @@
 import { getDatePart, getTimePart, joinDateTime, pickLater } from '../../utils/calendarDates';
 import { groupItems } from '../../utils/groupItems';
 import { sortBy } from '../../utils/sortBy';
-import { listJourneys } from '../trips/journeys';
+import { listLegs } from '../trips/journeys';
 import { getRowCountryCode } from '../trips/tripCountries';
 
 // These times only order the entries that have no time of their own. They are never printed.
@@ -13,7 +13,7 @@ function createEntry(type, row, properties) {
   return { id: `${type}:${row.id}`, type, row, time: null, ...properties };
 }
 
-function createFlightEntries({ flight, isOutbound, startsAt, endsAt }) {
+function createFlightEntries({ flight, startsAt, endsAt }) {
   const { departLocal, arriveLocal } = flight;
   const date = getDatePart(startsAt);
   const flightEntry = createEntry('flight', flight, {
@@ -22,7 +22,6 @@ function createFlightEntries({ flight, isOutbound, startsAt, endsAt }) {
     time: getDatePart(departLocal) === date ? getTimePart(departLocal) : null,
     sortKey: startsAt,
     endsAt,
-    isOutbound,
   });
   const endDate = getDatePart(endsAt);
   const hasArrivalEntry = endDate > date && endDate === getDatePart(arriveLocal);
@@ -71,7 +70,7 @@ function getPlaceSortKey({ date, time }, sameDayFlightEntries = []) {
 
 /** Lists the entries of the flights, stays and dated places of `trip`, ordered by `sortKey`. */
 export function listRowEntries(trip) {
-  const flightEntries = listJourneys(trip).flat().flatMap(createFlightEntries);
+  const flightEntries = listLegs(trip).flatMap(createFlightEntries);
   const flightEntriesByDate = groupItems(flightEntries, (entry) => entry.date);
   const placeEntries = sortBy(trip.places, (place) => place.sortIndex)
     .filter((place) => place.date)

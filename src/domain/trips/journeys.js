@@ -77,3 +77,16 @@ function createLegs(flights) {
 export function listJourneys(trip) {
   return groupConnectingFlights(trip.flights).map(createLegs);
 }
+
+/** Returns the legs of every journey of `trip` in travel order. */
+export function listLegs(trip) {
+  return sortBy(listJourneys(trip).flat(), (leg) => leg.startsAt);
+}
+
+/** Returns the first and last airport of the outbound flights, or null unless both were entered. */
+export function findOutboundRoute(trip) {
+  const legs = listLegs(trip).filter((leg) => leg.isOutbound);
+  const fromIata = legs[0]?.flight.fromIata;
+  const toIata = legs.at(-1)?.flight.toIata;
+  return fromIata && toIata ? { fromIata, toIata } : null;
+}

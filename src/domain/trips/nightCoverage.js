@@ -1,7 +1,8 @@
-import { getDatePart, getTimePart, shiftDate } from '../../utils/calendarDates';
+import { getDatePart, getTimePart, shiftDate, shiftHours } from '../../utils/calendarDates';
 import { sortBy } from '../../utils/sortBy';
 
 const OVERNIGHT_TIME = '03:00';
+const NIGHT_END_HOUR = 6;
 
 // A night range holds the nights from `checkIn` up to, and not including, `checkOut`.
 
@@ -37,4 +38,15 @@ export function findStayGaps(trip) {
   }
   if (firstOpenNight < trip.endDate) gaps.push({ checkIn: firstOpenNight, checkOut: trip.endDate });
   return gaps;
+}
+
+/** Returns the date of the night that `dateTime` is in or before; 02:00 belongs to the day before. */
+export function getNightDate(dateTime) {
+  return getDatePart(shiftHours(dateTime, -NIGHT_END_HOUR));
+}
+
+/** Returns the `stayExemptDates` of `trip` with the night of `date` added or removed. */
+export function changeStayExemption(trip, date, isExempt) {
+  const otherDates = trip.stayExemptDates.filter((exemptDate) => exemptDate !== date);
+  return isExempt ? [...otherDates, date].sort() : otherDates;
 }

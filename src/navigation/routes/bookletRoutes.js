@@ -1,3 +1,9 @@
+import { BookletScreen } from '../../screens/BookletScreen';
+import { ChecklistScreen } from '../../screens/ChecklistScreen';
 import { TripOverviewScreen } from '../../screens/TripOverviewScreen';
 
-export const bookletRoutes = [{ name: 'TripOverview', component: TripOverviewScreen }];
+export const bookletRoutes = [
+  { name: 'TripOverview', component: TripOverviewScreen },
+  { name: 'Booklet', component: BookletScreen },
+  { name: 'Checklist', component: ChecklistScreen },
+];

@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getCountry } from '../../data/countries';
+import { getInterfaceName } from '../../data/getInterfaceName';
+import { countTripDays } from '../../domain/trips/durations';
+import { getTripTitle } from '../../domain/trips/getTripTitle';
+import { getTripProgress } from '../../domain/trips/itineraryTime';
+import { colors, getOutline, radii, spacing } from '../../styles/tokens';
+import { ChecklistSummary } from '../checklist/ChecklistSummary';
+import { summarizeOpenItems } from '../checklist/describeChecklistItem';
+import { AppText } from '../common/AppText';
+import { Flag } from '../common/Flag';
+import { Tag } from '../common/Tag';
+import { Glow } from './Glow';
+import { TicketPerforation } from './TicketPerforation';
+import { TicketRoute } from './TicketRoute';
+
+function describeProgress(trip, today, t) {
+  const { phase, remainingDayCount, dayNumber } = getTripProgress(trip, today);
+  if (phase === 'before') return t('home.countdown', { count: remainingDayCount });
+  if (phase === 'after') return t('home.finished');
+  return t('home.dayOfTrip', { dayNumber, dayCount: countTripDays(trip) });
+}
+
+/** The trip drawn as a boarding pass, whose stub shows completeness and opens the checklist. */
+export const Ticket = memo(function Ticket({ trip, today, checklist }) {
+  const { t, i18n } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <View>
+      <View style={styles.surface}>
+        <Glow centerX={100} centerY={0} radius={75} opacity={0.24} />
+      </View>
+      <View style={styles.body}>
+        <View style={styles.header}>
+          <Flag countryCode={trip.destinationCode} size={22} />
+          <AppText variant="small" color={colors.supportingText} style={styles.country}>
+            {getInterfaceName(getCountry(trip.destinationCode), i18n.language)}
+          </AppText>
+          <Tag label={describeProgress(trip, today, t)} color={colors.highlight} />
+        </View>
+        <AppText role="heading" variant="title" numberOfLines={2}>
+          {getTripTitle(trip, i18n.language)}
+        </AppText>
+        <TicketRoute trip={trip} />
+      </View>
+      <TicketPerforation />
+      <ChecklistSummary
+        checklist={checklist}
+        openHint={summarizeOpenItems(checklist.openItems, i18n)}
+        numberOfLines={2}
+        style={styles.stub}
+        onPress={() => navigation.navigate('Checklist')}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  // The surface is a sibling of the content, so that the notches are drawn over its border.
+  surface: {
+    position: 'absolute',
+    inset: 0,
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: getOutline(colors.accent),
+    borderRadius: radii.panel,
+    backgroundColor: colors.panel,
+  },
+  body: {
+    gap: spacing.xs,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.md,
+    paddingHorizontal: spacing.xl,
+  },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  country: { flexGrow: 1 },
+  stub: { paddingHorizontal: spacing.xl },
+});
