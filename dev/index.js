@@ -1,9 +1,13 @@
 import { registerRootComponent } from 'expo';
+import { enableScreens } from 'react-native-screens';
 
 import { App } from '../App';
 import { createDevServices } from './createDevServices';
 import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
 import { PreviewShell } from './preview/PreviewShell';
+
+// Detaches inactive screens, which is the default on a phone and not in a browser.
+enableScreens();
 
 const options = Object.fromEntries(new URLSearchParams(window.location.search));
 const isDesktopWindow = window.innerWidth >= 800 && window.innerHeight >= 500;
