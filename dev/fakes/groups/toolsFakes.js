@@ -1,3 +1,6 @@
-export function createToolsFakes() {
-  return {};
+import { createFakeClipboard } from '../createFakeClipboard';
+import { createFakeDialer } from '../createFakeDialer';
+
+export function createToolsFakes(options) {
+  return { clipboard: createFakeClipboard(options), dialer: createFakeDialer(options) };
 }

@@ -1,3 +1,6 @@
+import { clipboard } from '../clipboard';
+import { dialer } from '../dialer';
+
 export function createToolsServices() {
-  return {};
+  return { clipboard, dialer };
 }
