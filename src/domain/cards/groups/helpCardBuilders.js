@@ -1,1 +1,3 @@
-export const helpCardBuilders = {};
+import { buildHelpCard } from '../buildHelpCard';
+
+export const helpCardBuilders = { help: buildHelpCard };

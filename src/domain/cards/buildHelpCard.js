@@ -1,0 +1,124 @@
+import { getFood } from '../../data/allergens';
+import templates from '../../data/cardTemplates/help.json';
+import { getCountry } from '../../data/countries';
+import { getDefaultLanguageCode } from '../../data/languages';
+import { hasSevereRestriction, selectRestrictions } from '../allergy/severity';
+import { createRecordLines } from './allergyLines';
+import { createBlock, createCard, createLiteralLine, createUserLine } from './cardModel';
+import { createTemplateReader } from './cardTemplates';
+import { hasJapaneseScript } from './readability';
+
+const { createLines } = createTemplateReader(templates);
+
+// Keyed by the type of a country's first mission: Hong Kong and Taiwan have no embassy.
+const REPORT_PURPOSE_KEYS = {
+  embassy: 'forEmbassy',
+  consulateGeneral: 'forConsulateGeneral',
+  representativeOffice: 'forRepresentativeOffice',
+};
+
+/** Creates the block with the number of `serviceId`, and one for the general number if it differs. */
+function createNumberBlocks(serviceId, { countryCode, languageCode }) {
+  const { emergency } = getCountry(countryCode);
+  const createNumberBlock = (type, id) =>
+    createBlock(
+      type,
+      [createLiteralLine('primary', emergency[id], 'en')],
+      createLines(id, languageCode),
+    );
+  const hasOtherNumber = emergency.general && emergency.general !== emergency[serviceId];
+
+  return [
+    createNumberBlock('hero', serviceId),
+    ...(hasOtherNumber ? [createNumberBlock('field', 'general')] : []),
+  ];
+}
+
+function createCallBlocks(requestKey, serviceId, context) {
+  return [
+    createBlock('hero', createLines(requestKey, context.languageCode)),
+    ...createNumberBlocks(serviceId, context),
+  ];
+}
+
+function createAllergenBlock(context) {
+  const { profile, languageCode } = context;
+  const { items, freeText } = selectRestrictions(profile, 'severe');
+  const lines = items.flatMap((itemId) => createRecordLines(getFood(itemId), [languageCode]));
+  if (freeText)
+    lines.push(
+      createUserLine('primary', freeText, {
+        fieldRef: {
+          name: 'freeText',
+          collection: 'dietProfiles',
+          rowId: profile.id,
+          field: 'freeText',
+        },
+        countryCode: context.countryCode,
+        isUnreadable: hasJapaneseScript(freeText),
+      }),
+    );
+  return createBlock('field', lines, createLines('severeAllergens', languageCode));
+}
+
+function createReactionBlocks(context) {
+  const { profile, languageCode } = context;
+  const reactionKey = profile?.personType === 'self' ? 'selfReaction' : 'otherReaction';
+  return [
+    createBlock('alert', createLines(reactionKey, languageCode)),
+    createBlock('statement', createLines('callAmbulance', languageCode)),
+    ...createNumberBlocks('ambulance', context),
+    ...(profile && hasSevereRestriction(profile) ? [createAllergenBlock(context)] : []),
+  ];
+}
+
+function createPassportBlocks(statementKey, requestKey, { countryCode, languageCode }) {
+  const purposeKey = REPORT_PURPOSE_KEYS[getCountry(countryCode).missions[0].type];
+  return [
+    createBlock('hero', createLines(statementKey, languageCode)),
+    createBlock('statement', createLines(requestKey, languageCode)),
+    createBlock('note', createLines(purposeKey, languageCode)),
+  ];
+}
+
+const BLOCK_BUILDERS = {
+  police: (context) => createCallBlocks('callPolice', 'police', context),
+  ambulance: (context) => createCallBlocks('callAmbulance', 'ambulance', context),
+  allergicReaction: createReactionBlocks,
+  passportLost: (context) => createPassportBlocks('passportLost', 'lossReport', context),
+  passportStolen: (context) => createPassportBlocks('passportStolen', 'theftReport', context),
+};
+
+/** `ref` is `{ kind: 'help', topic, countryCode }`, with a diet profile's `rowId` for `allergicReaction`. */
+export function buildHelpCard(trip, ref, requestedLanguageCode) {
+  const { topic, countryCode, rowId } = ref;
+  const languageCode = requestedLanguageCode ?? getDefaultLanguageCode(countryCode);
+  const profile = trip?.dietProfiles.find(({ id }) => id === rowId);
+  const blocks = BLOCK_BUILDERS[topic]({ profile, countryCode, languageCode });
+
+  return createCard({
+    ref,
+    type: 'help',
+    countryCode,
+    languageCode,
+    row: profile,
+    title: blocks[0].lines[0],
+    blocks,
+  });
+}
+
+/** Builds the cards that ask someone to call for help, with one per severe diet profile of `trip`. */
+export function buildUrgentHelpCards(trip, countryCode) {
+  const severeProfiles = trip?.dietProfiles.filter(hasSevereRestriction) ?? [];
+  return [
+    { topic: 'police' },
+    { topic: 'ambulance' },
+    ...severeProfiles.map((profile) => ({ topic: 'allergicReaction', rowId: profile.id })),
+  ].map((subject) => buildHelpCard(trip, { kind: 'help', countryCode, ...subject }));
+}
+
+export function buildPassportHelpCards(countryCode) {
+  return ['passportLost', 'passportStolen'].map((topic) =>
+    buildHelpCard(null, { kind: 'help', countryCode, topic }),
+  );
+}
