@@ -8,18 +8,21 @@ import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import { SectionTitle } from '../components/common/SectionTitle';
 import { Tag } from '../components/common/Tag';
+import { ConverterSummary } from '../components/tools/ConverterSummary';
+import { EmergencySummary } from '../components/tools/EmergencySummary';
+import { useCurrentCountryCode } from '../hooks/useCurrentCountryCode';
 import { usePreferenceStore } from '../hooks/useStores';
 import { colors, spacing } from '../styles/tokens';
 
 export function ToolsScreen({ navigation }) {
   const { t } = useTranslation();
+  const countryCode = useCurrentCountryCode();
   const isPassportLocked = usePreferenceStore((state) => state.settings.passportLock);
 
   function getRowProps(key, routeName) {
     return {
       title: t(`tools.${key}`),
       subtitle: t(`tools.${key}Hint`),
-      'aria-label': t(`tools.${key}`),
       onPress: () => navigation.navigate(routeName),
     };
   }
@@ -32,12 +35,16 @@ export function ToolsScreen({ navigation }) {
         </ScreenHeader>
       }
     >
+      <ConverterSummary
+        countryCode={countryCode}
+        onPress={() => navigation.navigate('Converter')}
+      />
+      <EmergencySummary
+        countryCode={countryCode}
+        onPress={() => navigation.navigate('Emergency')}
+      />
       <ListGroup>
-        <ListRow
-          icon="id-card"
-          accessibilityHint={isPassportLocked ? t('tools.locked') : undefined}
-          {...getRowProps('passport', 'Passport')}
-        >
+        <ListRow icon="id-card" {...getRowProps('passport', 'Passport')}>
           {isPassportLocked && (
             <Tag
               icon="lock-closed"

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { groupDigits } from '../../domain/currency/groupDigits';
+import { spacing } from '../../styles/tokens';
+import { AppText } from '../common/AppText';
+
+const MAX_FONT_SIZE = 40;
+const DIGIT_WIDTH_EM = 0.61;
+const SEPARATOR_WIDTH_EM = 0.35;
+
+// adjustsFontSizeToFit ignores minimumFontScale and behaves differently on each platform.
+function fitFontSize(text, width) {
+  const digitCount = text.replace(/\D/g, '').length;
+  const widthEm = digitCount * DIGIT_WIDTH_EM + (text.length - digitCount) * SEPARATOR_WIDTH_EM;
+  return Math.min(MAX_FONT_SIZE, Math.floor(width / widthEm));
+}
+
+/** Draws `selectAmount(state)` of the converter `store` on one line, as large as its width allows. */
+export function AmountText({ store, selectAmount, currencyCode, color }) {
+  const text = groupDigits(useStore(store, selectAmount));
+  const [width, setWidth] = useState(null);
+
+  return (
+    <View
+      accessible
+      role="status"
+      aria-live="polite"
+      aria-label={`${text} ${currencyCode}`}
+      style={styles.container}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      <AppText
+        variant="display"
+        fontSize={width ? fitFontSize(text, width) : MAX_FONT_SIZE}
+        color={color}
+        align="right"
+        maxFontSizeMultiplier={1}
+      >
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: MAX_FONT_SIZE * 1.5,
+    marginVertical: -spacing.xs,
+  },
+});

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getCountry } from '../../data/countries';
+import { getInterfaceName } from '../../data/getInterfaceName';
+import { colors, spacing } from '../../styles/tokens';
+import { ListRow } from '../common/ListRow';
+import { Panel } from '../common/Panel';
+import { CallDialog } from '../emergency/CallDialog';
+import { ServiceTiles } from '../emergency/ServiceTiles';
+
+/** The Tools tab's link to Emergency. It shows numbers only when `countryCode` is known. */
+export function EmergencySummary({ countryCode, onPress }) {
+  const { t, i18n } = useTranslation();
+  const [contactToCall, setContactToCall] = useState(null);
+  const country = getCountry(countryCode);
+  const subtitle = country
+    ? t('tools.emergencyHint', {
+        country: getInterfaceName(country, i18n.language),
+        count: country.missions.length,
+      })
+    : t('tools.emergencyHintWithoutCountry');
+
+  return (
+    <Panel style={styles.panel}>
+      <ListRow
+        icon="call"
+        iconColor={colors.danger}
+        title={t('emergency.title')}
+        subtitle={subtitle}
+        onPress={onPress}
+      />
+      {country && (
+        <View style={styles.tiles}>
+          <ServiceTiles isCompact countryCode={countryCode} onSelect={setContactToCall} />
+        </View>
+      )}
+      {contactToCall && (
+        <CallDialog
+          contact={contactToCall}
+          countryCode={countryCode}
+          onDismiss={() => setContactToCall(null)}
+        />
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { paddingVertical: spacing.xs },
+  tiles: { paddingBottom: spacing.md },
+});
