@@ -5,7 +5,10 @@ export function listAirports() {
   return require('./airports.json');
 }
 
-/** Returns undefined for an unknown or null `code`. `nameJa`, `cityJa` and `localName` are optional. */
+/**
+ * Returns undefined for an unknown or null `code`. `nameJa`, `cityJa`, `localName` and the search
+ * terms in `aliases` are optional.
+ */
 export function findAirport(code) {
   airportsByCode ??= new Map(listAirports().map((airport) => [airport.code, airport]));
   return airportsByCode.get(code);
