@@ -1,23 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
 import { CardTextField } from '../components/forms/CardTextField';
-import { DateTimeField } from '../components/forms/DateTimeField';
 import { EditorScreen } from '../components/forms/EditorScreen';
-import { FieldRow } from '../components/forms/FieldRow';
 import { SwitchField } from '../components/forms/SwitchField';
 import { TextField } from '../components/forms/TextField';
-import { describeOutsideTrip } from '../components/trips/describeRow';
+import { PlaceScheduleFields } from '../components/trips/PlaceScheduleFields';
 import { RowCountryField } from '../components/trips/RowCountryField';
 import { placeSchema } from '../domain/schemas/placeSchema';
-import { isDateOutsideTrip } from '../domain/trips/dateWarnings';
 import { prefillPlace } from '../domain/trips/prefills';
 import { findPlaceWarning } from '../domain/trips/textWarnings';
 import { useRowEditor } from '../hooks/useRowEditor';
-import { useToday } from '../hooks/useStores';
 
 export function PlaceEditorScreen() {
-  const { t, i18n } = useTranslation();
-  const today = useToday();
+  const { t } = useTranslation();
   const { trip, updateCountryForDate, editorProps } = useRowEditor(
     'places',
     placeSchema,
@@ -46,17 +41,7 @@ export function PlaceEditorScreen() {
         label={t('places.address')}
         findWarning={findWarning}
       />
-      <FieldRow>
-        <DateTimeField
-          isClearable
-          name="date"
-          label={t('common.date')}
-          suggestedValue={isDateOutsideTrip(trip, today) ? trip.startDate : today}
-          getWarning={(date) => isDateOutsideTrip(trip, date) && describeOutsideTrip(trip, i18n)}
-          onChange={updateCountryForDate}
-        />
-        <DateTimeField isClearable name="time" mode="time" label={t('common.time')} />
-      </FieldRow>
+      <PlaceScheduleFields trip={trip} onChangeDate={updateCountryForDate} />
       <SwitchField
         name="isDestinationCard"
         icon="car"

@@ -25,7 +25,10 @@ export function TripEditorScreen({ navigation, route }) {
   const earlierTrips = initialActiveTrip ? [...shelvedTrips, initialActiveTrip] : shelvedTrips;
   const trip = isNew ? null : activeTrip;
   const tripToShelve = isNew ? initialActiveTrip : null;
-  const form = useEditorForm(tripSchema, trip ?? prefillTrip(earlierTrips));
+  // The form clones its values on every keystroke, so the trip's arrays stay out of it.
+  const { flights, stays, places, dietProfiles, stayExemptDates, ...defaultValues } =
+    trip ?? prefillTrip(earlierTrips);
+  const form = useEditorForm(tripSchema, defaultValues);
   const saveTrip = isNew ? createTrip : updateActiveTrip;
 
   async function saveAndContinue(values) {

@@ -24,7 +24,6 @@ export function AirportSheet({ title, countryCodes, isClearable, onSelect, onDis
     return (
       <ListRow
         key={airport.code}
-        aria-label={`${airport.code} ${name}`}
         leading={<Tag label={airport.code} color={colors.info} style={styles.code} />}
         title={name}
         subtitle={city}

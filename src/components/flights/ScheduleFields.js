@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { isFlightOutsideTrip } from '../../domain/trips/dateWarnings';
+import { hasUnlikelyArrival, isFlightOutsideTrip } from '../../domain/trips/dateWarnings';
 import { Notice } from '../common/Notice';
 import { describeOutsideTrip } from '../trips/describeRow';
 import { LocalDateTimeField, splitPartialDateTime } from './LocalDateTimeField';
@@ -13,6 +13,7 @@ export function ScheduleFields({ trip, flightId }) {
   const isOutsideTrip = useWatch({
     compute: (values) => isFlightOutsideTrip(trip, { ...values, id: flightId }),
   });
+  const isArrivalUnlikely = useWatch({ compute: hasUnlikelyArrival });
 
   return (
     <>
@@ -32,6 +33,7 @@ export function ScheduleFields({ trip, flightId }) {
         suggestedDate={departureDate ?? trip.startDate}
       />
       {isOutsideTrip && <Notice tone="warning" message={describeOutsideTrip(trip, i18n)} />}
+      {isArrivalUnlikely && <Notice tone="warning" message={t('warnings.unlikelyArrival')} />}
       <Notice isInline tone="neutral" message={t('flights.localTimeHint')} />
     </>
   );

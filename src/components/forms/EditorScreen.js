@@ -2,8 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Divider } from 'react-native-paper';
 
 import { useGuardedAction } from '../../hooks/useGuardedAction';
+import { spacing } from '../../styles/tokens';
 import { Button } from '../common/Button';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
@@ -45,6 +48,7 @@ export function EditorScreen({ title, form, onSave, secondarySave, deletion, chi
       >
         <FormScrollView>
           {children}
+          {(secondarySave || deletion) && <Divider style={styles.divider} />}
           {secondarySave && (
             <Button
               variant="secondary"
@@ -65,3 +69,7 @@ export function EditorScreen({ title, form, onSave, secondarySave, deletion, chi
     </FormProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  divider: { marginVertical: spacing.sm },
+});

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -8,15 +9,24 @@ import { AddressSearchField } from './AddressSearchField';
 export function AddressFields({ findWarning }) {
   const { t } = useTranslation();
   const { getValues, setValue } = useFormContext();
+  const filledNameRef = useRef(null);
 
   function setCoordinates(lat, lng) {
     setValue('lat', lat);
     setValue('lng', lng);
   }
 
+  /** Keeps a name that the user typed, and replaces one that came from an earlier result. */
+  function fillName(name) {
+    const currentName = getValues('name');
+    if (currentName && currentName !== filledNameRef.current) return;
+    filledNameRef.current = name;
+    setValue('name', name);
+  }
+
   function fillAddress({ label, name, lat, lng }) {
     setCoordinates(lat, lng);
-    if (name && !getValues('name')) setValue('name', name);
+    fillName(name);
     setValue('address', label, { shouldDirty: true, shouldValidate: true });
   }
 

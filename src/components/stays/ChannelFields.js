@@ -12,7 +12,7 @@ import { PickListField } from '../forms/PickListField';
 export function ChannelFields({ findWarning }) {
   const { t, i18n } = useTranslation();
   const { setValue } = useFormContext();
-  const channel = useWatch({ name: 'channel' });
+  const channel = useWatch({ name: 'channel', exact: true });
   const noteProps = channel && {
     name: 'channelNote',
     label: t(`channels.${channel}.noteLabel`),

@@ -13,8 +13,10 @@ import { DeleteDialog } from '../forms/DeleteDialog';
 import { describeRow } from './describeRow';
 import { SortableRow } from './SortableRow';
 
-// Sortable.Grid mounts every row that it is given, so a long list is revealed a page at a time.
-const PAGE_SIZE = 15;
+// Sortable.Grid mounts every row that it is given, so a list longer than a page starts collapsed
+// and is revealed a page at a time.
+const PAGE_SIZE = 40;
+const COLLAPSED_ROW_COUNT = 5;
 
 /** The rows of `collection` in `trip`, to open, delete and reorder. */
 export function SortableRowList({ trip, collection, onOpenRow }) {
@@ -23,10 +25,12 @@ export function SortableRowList({ trip, collection, onOpenRow }) {
   const reorderRows = useTripStore((state) => state.reorderRows);
   const deleteRow = useTripStore((state) => state.deleteRow);
   const runAction = useGuardedAction();
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const rows = trip[collection];
+  const [visibleCount, setVisibleCount] = useState(
+    rows.length > PAGE_SIZE ? COLLAPSED_ROW_COUNT : PAGE_SIZE,
+  );
   const [failedMoveCount, setFailedMoveCount] = useState(0);
   const [rowToDelete, setRowToDelete] = useState(null);
-  const rows = trip[collection];
 
   async function moveRow(fromIndex, toIndex) {
     if (fromIndex === toIndex) return;

@@ -1,6 +1,10 @@
-import { getDatePart, isValidDate } from '../../utils/calendarDates';
+import { countDaysBetween, getDatePart, isValidDate } from '../../utils/calendarDates';
 import { findLastLeg } from './findLastLeg';
 import { findReturnFlight } from './flights';
+
+// Across the date line, a flight lands from one calendar day before it departs to two days after.
+const MIN_ARRIVAL_DAY_OFFSET = -1;
+const MAX_ARRIVAL_DAY_OFFSET = 2;
 
 export function isDateOutsideTrip(trip, date) {
   return date < trip.startDate || date > trip.endDate;
@@ -21,6 +25,12 @@ export function overlapsAnotherStay(trip, stay) {
 /** Returns `dateTime` if its date has been chosen, else null. Its time may still be missing. */
 function keepIfDated(dateTime) {
   return dateTime && isValidDate(getDatePart(dateTime)) ? dateTime : null;
+}
+
+export function hasUnlikelyArrival({ departLocal, arriveLocal }) {
+  if (!keepIfDated(departLocal) || !keepIfDated(arriveLocal)) return false;
+  const dayOffset = countDaysBetween(getDatePart(departLocal), getDatePart(arriveLocal));
+  return dayOffset < MIN_ARRIVAL_DAY_OFFSET || dayOffset > MAX_ARRIVAL_DAY_OFFSET;
 }
 
 // The trip's dates are the days abroad, so the Japanese end of a journey may lie outside them.
