@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useContext, useEffect, useMemo } from 'react';
+import { useCallback, useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../context/ServicesContext';
@@ -62,5 +62,5 @@ export function useSpeech(languageCode, countryCode) {
     [countryCode, languageCode, rate, showSnackbar, speechStore, t],
   );
 
-  return useMemo(() => ({ isVoiceMissing, toggleSpeech }), [isVoiceMissing, toggleSpeech]);
+  return { isVoiceMissing, toggleSpeech };
 }

@@ -7,6 +7,7 @@ import { ReactionHelpLink } from '../components/cards/ReactionHelpLink';
 import { ShowModeControl } from '../components/cards/ShowModeControl';
 import { ShowModeFrame } from '../components/cards/ShowModeFrame';
 import { ShowModeNavigation } from '../components/cards/ShowModeNavigation';
+import { PhraseCardView } from '../components/phrases/PhraseCardView';
 import { ReadAloudControl } from '../components/speech/ReadAloudControl';
 import { buildCard } from '../domain/cards/buildCard';
 import { useShowModeLayout } from '../hooks/useShowModeLayout';
@@ -29,6 +30,7 @@ export function ShowModeScreen({ navigation, route }) {
 
   if (!card) return null;
 
+  const viewProps = { card, heroArea, isGlossVisible, isTurned };
   return (
     <ShowModeFrame
       isLandscape={isLandscape}
@@ -59,9 +61,13 @@ export function ShowModeScreen({ navigation, route }) {
         </>
       }
     >
-      <CardView card={card} heroArea={heroArea} isGlossVisible={isGlossVisible} isTurned={isTurned}>
-        {card.type === 'allergy' && card.isSevere && <ReactionHelpLink allergyCard={card} />}
-      </CardView>
+      {card.type === 'phrase' ? (
+        <PhraseCardView key={card.id} {...viewProps} />
+      ) : (
+        <CardView {...viewProps}>
+          {card.type === 'allergy' && card.isSevere && <ReactionHelpLink allergyCard={card} />}
+        </CardView>
+      )}
     </ShowModeFrame>
   );
 }

@@ -18,7 +18,7 @@ function hasDividerAbove(blocks, index) {
 }
 
 /** Draws a whole card, with a cue in the card's language while more of it lies below. */
-export function CardView({ card, heroArea, isGlossVisible, isTurned, children }) {
+export function CardView({ card, heroArea, isGlossVisible, isTurned, isCentered, children }) {
   const { hasContentBelow, scrollToNextPage, scrollViewProps } = useScrollOverflow();
 
   return (
@@ -28,7 +28,7 @@ export function CardView({ card, heroArea, isGlossVisible, isTurned, children })
         persistentScrollbar
         tabIndex={0}
         indicatorStyle="black"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, isCentered && styles.centered]}
       >
         {card.blocks.map((block, index) => (
           <CardBlock
@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
   container: { flex: 1 },
   turned: { transform: [{ rotate: '180deg' }] },
   content: { paddingHorizontal: spacing.xl, paddingVertical: spacing.xs },
+  centered: { flexGrow: 1, justifyContent: 'center' },
   scrollCue: {
     position: 'absolute',
     right: spacing.lg,

@@ -1,1 +1,3 @@
-export const phrasesRoutes = [];
+import { PhrasesScreen } from '../../screens/PhrasesScreen';
+
+export const phrasesRoutes = [{ name: 'Phrases', component: PhrasesScreen }];

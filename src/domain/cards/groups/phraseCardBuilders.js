@@ -1,1 +1,3 @@
-export const phraseCardBuilders = {};
+import { buildPhraseCard } from '../buildPhraseCard';
+
+export const phraseCardBuilders = { phrase: buildPhraseCard };

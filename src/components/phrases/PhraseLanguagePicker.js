@@ -1,0 +1,30 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getInterfaceName } from '../../data/getInterfaceName';
+import { getLanguage } from '../../data/languages';
+import { LanguageSheet } from '../common/LanguageSheet';
+import { PickerPill } from '../common/PickerPill';
+
+export function PhraseLanguagePicker({ countryCode, languageCode, onSelect }) {
+  const { t, i18n } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <>
+      <PickerPill
+        label={t('common.language')}
+        valueText={getInterfaceName(getLanguage(languageCode), i18n.language)}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <LanguageSheet
+          countryCode={countryCode}
+          selectedValue={languageCode}
+          onSelect={onSelect}
+          onDismiss={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
