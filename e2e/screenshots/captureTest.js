@@ -5,11 +5,13 @@ import { test as previewTest } from '../previewTest';
 
 const TRANSITION_DURATION_MS = 400;
 
-// A browser has no system text size, so this scales every text element in place. Icons keep their
-// size, as they do on a phone.
+// A browser has no system text size, so this scales every text element in place. Icons and the
+// converter's fitted amounts keep their size, as they do on a phone.
 function scaleText(scale) {
   const elements = [
-    ...document.querySelectorAll('[dir="auto"]:not([aria-hidden]):not([data-scaled])'),
+    ...document.querySelectorAll(
+      '[dir="auto"]:not([aria-hidden], [data-scaled], [role="status"] *)',
+    ),
   ];
   for (const element of elements) {
     const { fontSize, lineHeight } = getComputedStyle(element);
