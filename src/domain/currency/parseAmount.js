@@ -12,7 +12,7 @@ const VALUE_SEPARATOR = /[\n\r\t]/;
 
 /** Removes the longest of `markers` from each end of `text`. */
 function stripMarkers(text, markers) {
-  const longestFirst = sortBy(markers, (marker) => -marker.length);
+  const longestFirst = sortBy(markers.map(normalizeNumberText), (marker) => -marker.length);
   const prefix = longestFirst.find((marker) => text.startsWith(marker)) ?? '';
   const suffix = longestFirst.find((marker) => text.endsWith(marker)) ?? '';
   return text

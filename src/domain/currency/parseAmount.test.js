@@ -99,6 +99,15 @@ describe('parseAmount', () => {
     expect(parseAmount(text, 'USD')).toBeNull();
   });
 
+  it.each([...FOREIGN_CURRENCY_CODES, 'JPY'])(
+    'ignores each marker of %s on either side',
+    (code) => {
+      const texts = getCurrency(code).markers.flatMap((marker) => [`${marker}120`, `120${marker}`]);
+
+      expect(texts.filter((text) => parseAmount(text, code) !== '120')).toEqual([]);
+    },
+  );
+
   it.each(['€12', '12円', 'HK$12', '12 THB'])('returns null for %s in USD', (text) => {
     expect(parseAmount(text, 'USD')).toBeNull();
   });
