@@ -18,8 +18,8 @@ export function CurrencySheet({ countryCode, ...sheetProps }) {
       value: currency.code,
       label: getInterfaceName(currency, i18n.language),
       subtitle: isLocal(currency.code)
-        ? t('converter.localCurrency', {
-            currencyCode: currency.code,
+        ? t('converter.currencyInCountry', {
+            currency: currency.code,
             country: getInterfaceName(country, i18n.language),
           })
         : currency.code,

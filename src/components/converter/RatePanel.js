@@ -31,7 +31,7 @@ export function RatePanel({ currencyCode, rate }) {
       <ListGroup>
         <View style={styles.row}>
           <View style={styles.text}>
-            <AppText variant="strong">
+            <AppText variant="smallStrong">
               {t('converter.rate', { currencyCode, jpyPerUnit: rate.jpyPerUnit })}
             </AppText>
             <View style={styles.source}>
@@ -88,10 +88,11 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingVertical: spacing.md,
+    marginRight: -spacing.sm,
+    paddingVertical: spacing.sm,
   },
   bundledRow: { paddingVertical: spacing.xs },
   text: { flexGrow: 1, flexBasis: '42%' },
   source: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
-  resetButton: { marginRight: -spacing.md },
+  resetButton: { marginHorizontal: -spacing.sm },
 });

@@ -35,18 +35,14 @@ export function ServiceTiles({ countryCode, isCompact = false, onSelect }) {
             onPress={() => onSelect(contact)}
           >
             {!isCompact && <Icon name={icon} size={26} color={color} />}
-            <AppText
-              variant={isCompact ? 'caption' : 'small'}
-              color={colors.supportingText}
-              align="center"
-              maxFontSizeMultiplier={1.3}
-            >
+            <AppText variant={isCompact ? 'caption' : 'small'} color={colors.supportingText}>
               {name}
             </AppText>
             <AppText
               variant="display"
               fontSize={isCompact ? 20 : 32}
-              maxFontSizeMultiplier={isCompact ? 1.5 : 1.15}
+              align="center"
+              style={styles.phone}
             >
               {contact.phone}
             </AppText>
@@ -58,13 +54,15 @@ export function ServiceTiles({ countryCode, isCompact = false, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
   },
+  // Keeps the tiles equally wide until large text needs more.
+  phone: { minWidth: 78 },
   large: {
     paddingTop: spacing.lg,
     paddingBottom: spacing.sm,

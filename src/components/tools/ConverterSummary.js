@@ -21,10 +21,10 @@ export function ConverterSummary({ countryCode, onPress }) {
   const currency = getCurrency(getDefaultCurrencyCode(countryCode));
   const { source, jpyPerUnit } = useRate(currency.code);
   const [amount] = currency.referenceAmounts;
-  const subtitle = [
-    getInterfaceName(getCountry(countryCode) ?? currency, i18n.language),
-    t(`converter.sources.${source}`),
-  ].join(t('common.separator'));
+  const subtitle = t('tools.converterHint', {
+    name: getInterfaceName(getCountry(countryCode) ?? currency, i18n.language),
+    source: t(`converter.sources.${source}`),
+  });
 
   return (
     <Touchable onPress={onPress}>

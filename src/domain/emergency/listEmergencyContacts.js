@@ -9,10 +9,11 @@ const SERVICE_NAMES = {
 };
 const MAIN_SERVICE_IDS = ['police', 'ambulance', 'fire'];
 
-/** Returns the number that reaches every service, or null if there is none or each already uses it. */
-function findDistinctGeneralNumber({ emergency }) {
-  const isDistinct = MAIN_SERVICE_IDS.some((id) => emergency[id] !== emergency.general);
-  return isDistinct ? emergency.general : null;
+/** A general number that every service already uses, such as 911, is not listed a fourth time. */
+function hasSeparateGeneralNumber({ emergency }) {
+  return (
+    Boolean(emergency.general) && MAIN_SERVICE_IDS.some((id) => emergency[id] !== emergency.general)
+  );
 }
 
 function createContact(group, record) {
@@ -43,7 +44,7 @@ function listMissionContacts(country) {
  */
 export function listEmergencyContacts(countryCode) {
   const country = getCountry(countryCode);
-  const generalIds = findDistinctGeneralNumber(country) ? ['general'] : [];
+  const generalIds = hasSeparateGeneralNumber(country) ? ['general'] : [];
 
   return [
     ...MAIN_SERVICE_IDS.map((id) => createServiceContact('service', country, id)),
