@@ -27,6 +27,15 @@ function findStayFor(trip, night) {
   return sortBy(stays, (stay) => stay.checkIn).at(-1);
 }
 
+/** In the early morning this is last night's stay, unless a flight has departed since midnight. */
+function findCurrentStay(trip, now) {
+  const today = getDatePart(now);
+  const hasFlownToday = trip.flights.some(
+    ({ departLocal }) => getDatePart(departLocal) === today && departLocal < now,
+  );
+  return findStayFor(trip, hasFlownToday ? today : getNightDate(now)) ?? findStayFor(trip, today);
+}
+
 const getPlaceDateTime = (place) => joinDateTime(place.date, place.time);
 
 /** A place whose time has just passed still counts, for a traveller who is late. */
@@ -41,12 +50,12 @@ function findNextPlace(trip, now, departureToday) {
 
 /** A place or check-in that comes after `departureToday` is in another city, and is left out. */
 function suggestGroundCards(trip, now, departureToday) {
-  const nightDate = getNightDate(now);
-  const stay = findStayFor(trip, nightDate) ?? findStayFor(trip, getDatePart(now));
+  const stay = findCurrentStay(trip, now);
   const place = findNextPlace(trip, now, departureToday);
   const placeRefs = createRefs('placeDestination', place);
   if (!stay || (departureToday && stay.checkIn === getDatePart(now))) return placeRefs;
-  if (stay.checkIn < nightDate) return [...placeRefs, ...createRefs('stayDestination', stay)];
+  if (stay.checkIn < getNightDate(now))
+    return [...placeRefs, ...createRefs('stayDestination', stay)];
 
   const stayRefs = [...createRefs('stayDestination', stay), ...createRefs('checkIn', stay)];
   const isPlaceDue = place && getPlaceDateTime(place) <= shiftHours(now, PLACE_LEAD_HOURS);
