@@ -1,29 +1,31 @@
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../components/common/Button';
 import { EmergencyButton } from '../components/common/EmergencyButton';
 import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import { TripDashboard } from '../components/home/TripDashboard';
 import { Welcome } from '../components/home/Welcome';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { useActiveTrip } from '../hooks/useStores';
 
 export function TripOverviewScreen({ navigation }) {
   const { t } = useTranslation();
   const trip = useActiveTrip();
+  const isNarrow = useIsNarrow();
+  const shelfButtonProps = {
+    icon: 'library-outline',
+    label: t('home.shelf'),
+    onPress: () => navigation.navigate('Shelf'),
+  };
 
   return (
     <Screen
       header={
         <ScreenHeader isTab title={t('common.appName')}>
           <EmergencyButton />
-          {!trip && (
-            <IconButton
-              icon="library-outline"
-              label={t('home.shelf')}
-              onPress={() => navigation.navigate('Shelf')}
-            />
-          )}
+          {!trip && !isNarrow && <IconButton {...shelfButtonProps} />}
           <IconButton
             icon="settings-outline"
             label={t('home.settings')}
@@ -32,7 +34,11 @@ export function TripOverviewScreen({ navigation }) {
         </ScreenHeader>
       }
     >
-      {trip ? <TripDashboard trip={trip} /> : <Welcome />}
+      {trip ? (
+        <TripDashboard trip={trip} />
+      ) : (
+        <Welcome>{isNarrow && <Button isCompact variant="plain" {...shelfButtonProps} />}</Welcome>
+      )}
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getEntryCardRef } from '../../domain/booklet/getEntryCardRef';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useOpenEditor } from '../../hooks/useOpenEditor';
 import { useShowCard } from '../../hooks/useShowCard';
 import { cardColors, colors, radii, spacing } from '../../styles/tokens';
@@ -13,13 +14,10 @@ import { describeEntry } from './describeEntry';
 import { ENTRY_KINDS } from './entryKinds';
 import { TimelineRow } from './TimelineRow';
 
-// Below this width, measured in unscaled text units, the text needs the icon's space.
-const MIN_WIDTH_FOR_ICON = 360;
-
 /** A flight, stay or place on the timeline. The row opens its editor, the ivory button its card. */
 export function EntryRow({ entry }) {
   const { t, i18n } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const openEditor = useOpenEditor();
   const showCard = useShowCard();
   const { collection, icon, color } = ENTRY_KINDS[entry.type];
@@ -32,7 +30,7 @@ export function EntryRow({ entry }) {
         <View style={styles.controls}>
           <ListRow
             {...textProps}
-            icon={width / fontScale >= MIN_WIDTH_FOR_ICON ? icon : null}
+            icon={isNarrow ? null : icon}
             iconColor={color}
             numberOfLines={entry.type === 'flight' ? undefined : 3}
             trailing={cardRef ? null : undefined}

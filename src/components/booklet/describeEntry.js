@@ -5,6 +5,9 @@ import { formatRoute } from '../../domain/trips/flights';
 import { countDaysBetween, getDatePart, getTimePart } from '../../utils/calendarDates';
 import { formatMonthDay } from '../../utils/formatDates';
 
+// Keeps an airport and its time on one line.
+const NO_BREAK_SPACE = '\u00A0';
+
 const joinParts = (parts, separator) => parts.filter(Boolean).join(separator);
 
 function getCityName(airportCode, language) {
@@ -23,8 +26,8 @@ function formatFlightEnds({ fromIata, toIata, departLocal, arriveLocal }, date, 
     return dayOffset > 0 ? `${time}(+${dayOffset})` : time;
   }
 
-  const departure = joinParts([fromIata, formatDateTime(departLocal)], ' ');
-  const arrival = joinParts([toIata, arriveLocal && formatDateTime(arriveLocal)], ' ');
+  const departure = joinParts([fromIata, formatDateTime(departLocal)], NO_BREAK_SPACE);
+  const arrival = joinParts([toIata, arriveLocal && formatDateTime(arriveLocal)], NO_BREAK_SPACE);
   return joinParts([departure, arrival], ' → ');
 }
 

@@ -11,6 +11,7 @@ const FAN_HEIGHT = 270;
 // The height of everything else on the empty Home, which must fit without scrolling.
 const RESERVED_HEIGHT = 500;
 const MIN_SCALE = 0.45;
+const ILLUSTRATION_TEXT_PROPS = { 'aria-hidden': true, allowFontScaling: false };
 
 function SampleCard({ icon, title, languageCode, caption, fontSize = 22, style }) {
   return (
@@ -21,7 +22,7 @@ function SampleCard({ icon, title, languageCode, caption, fontSize = 22, style }
         fontSize={fontSize}
         color={cardColors.text}
         languageCode={languageCode}
-        allowFontScaling={false}
+        {...ILLUSTRATION_TEXT_PROPS}
       >
         {title}
       </AppText>
@@ -29,7 +30,7 @@ function SampleCard({ icon, title, languageCode, caption, fontSize = 22, style }
         variant="small"
         color={cardColors.supportingText}
         languageCode="en"
-        allowFontScaling={false}
+        {...ILLUSTRATION_TEXT_PROPS}
       >
         {caption}
       </AppText>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { cardColors, radii, sizes, spacing } from '../../styles/tokens';
 import { CARD_ICONS } from '../cards/cardIcons';
 import { CardTags } from '../cards/CardTags';
@@ -12,6 +13,7 @@ import { Touchable } from '../common/Touchable';
 /** The large ivory button for the card that is needed now. */
 export function FeaturedCard({ card, label, onPress }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
 
   return (
     <Touchable style={styles.card} onPress={onPress}>
@@ -43,9 +45,11 @@ export function FeaturedCard({ card, label, onPress }) {
       </View>
       <View style={styles.pill}>
         <Icon name="expand" size={16} color={cardColors.background} />
-        <AppText variant="smallStrong" color={cardColors.background}>
-          {t('home.show')}
-        </AppText>
+        {!isNarrow && (
+          <AppText variant="smallStrong" color={cardColors.background}>
+            {t('home.show')}
+          </AppText>
+        )}
       </View>
     </Touchable>
   );

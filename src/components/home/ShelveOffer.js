@@ -24,7 +24,7 @@ export function ShelveOffer() {
       <Button
         icon="library"
         label={t('home.shelveOffer.confirm')}
-        onPress={() => runAction(shelveActiveTrip, { successMessage: t('home.shelveOffer.done') })}
+        onPress={() => runAction(shelveActiveTrip, { successMessage: t('tripEditor.shelved') })}
       />
     </Panel>
   );

@@ -18,8 +18,7 @@ import { Glow } from './Glow';
 import { TicketPerforation } from './TicketPerforation';
 import { TicketRoute } from './TicketRoute';
 
-function describeProgress(trip, today, t) {
-  const { phase, remainingDayCount, dayNumber } = getTripProgress(trip, today);
+function describeProgress({ phase, remainingDayCount, dayNumber }, trip, t) {
   if (phase === 'before') return t('home.countdown', { count: remainingDayCount });
   if (phase === 'after') return t('home.finished');
   return t('home.dayOfTrip', { dayNumber, dayCount: countTripDays(trip) });
@@ -29,6 +28,12 @@ function describeProgress(trip, today, t) {
 export const Ticket = memo(function Ticket({ trip, today, checklist }) {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
+  const progress = getTripProgress(trip, today);
+  // A finished trip has nothing left to prepare, so its stub names no open item.
+  const finishedStubProps = progress.phase === 'after' && {
+    title: t('checklist.title'),
+    subtitle: null,
+  };
 
   return (
     <View>
@@ -41,9 +46,9 @@ export const Ticket = memo(function Ticket({ trip, today, checklist }) {
           <AppText variant="small" color={colors.supportingText} style={styles.country}>
             {getInterfaceName(getCountry(trip.destinationCode), i18n.language)}
           </AppText>
-          <Tag label={describeProgress(trip, today, t)} color={colors.highlight} />
+          <Tag label={describeProgress(progress, trip, t)} color={colors.highlight} />
         </View>
-        <AppText role="heading" variant="title" numberOfLines={2}>
+        <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4} numberOfLines={2}>
           {getTripTitle(trip, i18n.language)}
         </AppText>
         <TicketRoute trip={trip} />
@@ -55,6 +60,7 @@ export const Ticket = memo(function Ticket({ trip, today, checklist }) {
         numberOfLines={2}
         style={styles.stub}
         onPress={() => navigation.navigate('Checklist')}
+        {...finishedStubProps}
       />
     </View>
   );

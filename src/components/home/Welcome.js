@@ -7,14 +7,14 @@ import { Icon } from '../common/Icon';
 import { CardFan } from './CardFan';
 import { CreateTripButton } from './CreateTripButton';
 
-/** Home with no active trip. */
-export function Welcome() {
+/** Home with no active trip. `children` go under the main button. */
+export function Welcome({ children }) {
   const { t } = useTranslation();
 
   return (
     <View style={styles.container}>
       <CardFan />
-      <AppText role="heading" variant="title" align="center">
+      <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4} align="center">
         {t('home.welcome.title')}
       </AppText>
       <AppText fontSize={15} color={colors.supportingText} align="center" style={styles.message}>
@@ -22,6 +22,7 @@ export function Welcome() {
       </AppText>
       <View style={styles.action}>
         <CreateTripButton />
+        {children}
       </View>
       <View style={styles.footnote}>
         <Icon name="cloud-offline-outline" size={17} />
