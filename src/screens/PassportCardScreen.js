@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CardView } from '../components/cards/CardView';
+import { ShowModeControl } from '../components/cards/ShowModeControl';
+import { ShowModeFrame } from '../components/cards/ShowModeFrame';
+import { buildPassportCard } from '../domain/passport/buildPassportCard';
+import { usePassport } from '../hooks/usePassportStores';
+import { useShowModeLayout } from '../hooks/useShowModeLayout';
+
+export function PassportCardScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { fields, imageUri } = usePassport();
+  const { isLandscape, areControlsIconOnly, heroArea } = useShowModeLayout();
+  const [isTurned, setIsTurned] = useState(false);
+
+  return (
+    <ShowModeFrame
+      isLandscape={isLandscape}
+      navigationControls={
+        <ShowModeControl
+          isIconOnly
+          icon="close"
+          label={t('common.close')}
+          onPress={() => navigation.goBack()}
+        />
+      }
+      displayControls={
+        <>
+          {Boolean(imageUri) && (
+            <ShowModeControl
+              icon="image"
+              label={t('passport.image.heading')}
+              isIconOnly={areControlsIconOnly}
+              onPress={() => navigation.navigate('PassportImage')}
+            />
+          )}
+          <ShowModeControl
+            icon="sync"
+            label={t('showMode.turn')}
+            isIconOnly={areControlsIconOnly}
+            isOn={isTurned}
+            onPress={() => setIsTurned(!isTurned)}
+          />
+        </>
+      }
+    >
+      <CardView card={buildPassportCard(fields)} heroArea={heroArea} isTurned={isTurned} />
+    </ShowModeFrame>
+  );
+}

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+
+import { ShowModeControl } from '../components/cards/ShowModeControl';
+import { ShowModeFrame } from '../components/cards/ShowModeFrame';
+import { PassportImage } from '../components/passport/PassportImage';
+import { usePassport } from '../hooks/usePassportStores';
+import { useShowModeLayout } from '../hooks/useShowModeLayout';
+import { useZoomGesture } from '../hooks/useZoomGesture';
+
+const ZOOM_FACTOR = 2;
+
+export function PassportImageScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { imageUri } = usePassport();
+  const { isLandscape, areControlsIconOnly } = useShowModeLayout();
+  const { gesture, contentStyle, onLayout, zoomBy } = useZoomGesture();
+
+  return (
+    <ShowModeFrame
+      isLandscape={isLandscape}
+      navigationControls={
+        <ShowModeControl
+          isIconOnly
+          icon="close"
+          label={t('common.close')}
+          onPress={() => navigation.goBack()}
+        />
+      }
+      displayControls={
+        <>
+          <ShowModeControl
+            icon="remove"
+            label={t('passport.image.zoomOut')}
+            isIconOnly={areControlsIconOnly}
+            onPress={() => zoomBy(1 / ZOOM_FACTOR)}
+          />
+          <ShowModeControl
+            icon="add"
+            label={t('passport.image.zoomIn')}
+            isIconOnly={areControlsIconOnly}
+            onPress={() => zoomBy(ZOOM_FACTOR)}
+          />
+        </>
+      }
+    >
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={styles.viewport} onLayout={onLayout}>
+          <Animated.View style={[StyleSheet.absoluteFill, contentStyle]}>
+            <PassportImage uri={imageUri} />
+          </Animated.View>
+        </View>
+      </GestureDetector>
+    </ShowModeFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1, overflow: 'hidden' },
+});
