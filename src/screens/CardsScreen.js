@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
+import { DietProfileLinks } from '../components/allergy/DietProfileLinks';
 import { CardTile } from '../components/cards/CardTile';
 import { describeCard } from '../components/cards/describeCard';
 import { LanguageSheet } from '../components/common/LanguageSheet';
@@ -12,25 +13,28 @@ import { SectionTitle } from '../components/common/SectionTitle';
 import { getInterfaceName } from '../data/getInterfaceName';
 import { getLanguage } from '../data/languages';
 import { buildCards } from '../domain/cards/buildCards';
+import { useCurrentCountryCode } from '../hooks/useCurrentCountryCode';
 import { useShowCard } from '../hooks/useShowCard';
 import { useActiveTrip } from '../hooks/useStores';
 import { spacing } from '../styles/tokens';
 
+// The allergy section is listed even without a card, because it asks the diet question.
 function groupByType(cards) {
-  const types = [...new Set(cards.map((card) => card.type))];
+  const types = [...new Set([...cards.map((card) => card.type), 'allergy'])];
   return types.map((type) => ({ key: type, data: cards.filter((card) => card.type === type) }));
 }
 
 export function CardsScreen() {
   const { t, i18n } = useTranslation();
   const trip = useActiveTrip();
+  const countryCode = useCurrentCountryCode();
   const showCard = useShowCard();
   // A null languageCode leaves each card in the language of its own country.
   const [languageCode, setLanguageCode] = useState(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const sections = useMemo(
-    () => (trip ? groupByType(buildCards(trip, languageCode)) : []),
-    [trip, languageCode],
+    () => (trip ? groupByType(buildCards(trip, languageCode, countryCode)) : []),
+    [trip, languageCode, countryCode],
   );
   const languageName = languageCode
     ? getInterfaceName(getLanguage(languageCode), i18n.language)
@@ -59,6 +63,9 @@ export function CardsScreen() {
             <SectionTitle title={t(`cards.sections.${section.key}`)} />
           </View>
         )}
+        renderSectionFooter={({ section }) =>
+          section.key === 'allergy' && <DietProfileLinks profiles={trip.dietProfiles} />
+        }
         renderItem={({ item: card }) => (
           <View style={styles.cell}>
             <CardTile
@@ -71,7 +78,7 @@ export function CardsScreen() {
       />
       {isSheetOpen && (
         <LanguageSheet
-          countryCode={trip?.destinationCode}
+          countryCode={countryCode}
           leadingOptions={[
             {
               value: null,

@@ -6,17 +6,55 @@ import { Icon } from '../common/Icon';
 import { CardLine } from './CardLine';
 import { chooseFontSize } from './chooseFontSize';
 
-const PRIMARY_FONT_SIZES = { alert: 22, request: 22, statement: 27, field: 27, item: 30, note: 22 };
+const REGULAR_SIZES = {
+  fontSizes: { alert: 22, request: 22, statement: 27, field: 27, item: 32, note: 22 },
+  iconSize: 36,
+};
+// On a 320 pt screen, "Macadamianoten" still fits one line beside its icon.
+const NARROW_SIZES = {
+  fontSizes: { ...REGULAR_SIZES.fontSizes, alert: 20, statement: 22, item: 27, note: 20 },
+  iconSize: 28,
+};
+const COMPACT_SIZES = {
+  fontSizes: { alert: 17, statement: 17, field: 20, item: 20, note: 14 },
+  iconSize: 24,
+};
+const MIN_REGULAR_WIDTH = 330;
 
-function BlockLabel({ lines }) {
+function chooseSizes(isCompact, heroArea) {
+  if (isCompact) return COMPACT_SIZES;
+  return heroArea.width < MIN_REGULAR_WIDTH ? NARROW_SIZES : REGULAR_SIZES;
+}
+
+// A severe item and an avoided one differ in shape as well as in colour.
+function getIconProps({ type, isSevere }) {
+  if (type === 'alert') return { name: 'warning', color: cardColors.onSevere };
+  if (type !== 'item') return null;
+  return isSevere
+    ? { name: 'ban', color: cardColors.severe }
+    : { name: 'close', color: cardColors.label };
+}
+
+function getLabelColor(role, isSevere) {
+  if (isSevere) return cardColors.onSevere;
+  return role === 'translation' ? cardColors.supportingText : cardColors.label;
+}
+
+function getLineColor(blockType, role) {
+  if (blockType === 'alert') return cardColors.onSevere;
+  if (blockType === 'item' && role === 'detail') return cardColors.text;
+  return blockType === 'request' && role === 'primary' ? cardColors.label : undefined;
+}
+
+function BlockLabel({ lines, isSevere }) {
   return (
-    <View style={styles.label}>
+    <View style={[styles.label, isSevere && styles.severeLabel]}>
       {lines.map(({ role, text, languageCode }) => (
         <AppText
           key={role}
           variant={role === 'primary' ? 'strong' : 'body'}
           fontSize={15}
-          color={role === 'translation' ? cardColors.supportingText : cardColors.label}
+          color={getLabelColor(role, isSevere)}
           languageCode={languageCode}
         >
           {role === 'primary' ? text : `/ ${text}`}
@@ -26,26 +64,23 @@ function BlockLabel({ lines }) {
   );
 }
 
-function getLineColor(blockType, role) {
-  if (blockType === 'alert') return cardColors.onSevere;
-  return blockType === 'request' && role === 'primary' ? cardColors.label : undefined;
-}
-
-/** Draws one block of the card model. `heroArea` is the size that a hero's first line may fill. */
-export function CardBlock({ block, heroArea, hasDivider, isGlossVisible }) {
+/**
+ * Draws one block of the card model. `heroArea` is the size that a hero's first line may fill.
+ * `isCompact` draws a block of an allergy card small, for the editor, and needs no `heroArea`.
+ */
+export function CardBlock({ block, heroArea, hasDivider, isGlossVisible, isCompact = false }) {
   const { type, label, lines, isSevere } = block;
+  const { fontSizes, iconSize } = chooseSizes(isCompact, heroArea);
+  const iconProps = getIconProps(block);
   const isVisible = (line) => isGlossVisible || line.role !== 'gloss';
   const primaryFontSize =
-    type === 'hero' ? chooseFontSize(lines[0].text ?? '', heroArea) : PRIMARY_FONT_SIZES[type];
+    type === 'hero' ? chooseFontSize(lines[0].text ?? '', heroArea) : fontSizes[type];
 
   return (
     <View style={[styles.block, hasDivider && styles.divider, type === 'alert' && styles.alert]}>
-      {type === 'alert' && <Icon name="warning" size={30} color={cardColors.onSevere} />}
-      {type === 'item' && (
-        <Icon name="ban" size={38} color={isSevere ? cardColors.severe : cardColors.label} />
-      )}
+      {iconProps && <Icon size={iconSize} {...iconProps} />}
       <View style={styles.lines}>
-        {label.length > 0 && <BlockLabel lines={label.filter(isVisible)} />}
+        {label.length > 0 && <BlockLabel lines={label.filter(isVisible)} isSevere={isSevere} />}
         {lines.filter(isVisible).map((line, index) => (
           <CardLine
             key={index}
@@ -71,4 +106,11 @@ const styles = StyleSheet.create({
   },
   lines: { flex: 1 },
   label: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
+  severeLabel: {
+    alignSelf: 'flex-start',
+    marginTop: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.tag,
+    backgroundColor: cardColors.severe,
+  },
 });

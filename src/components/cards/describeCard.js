@@ -34,7 +34,7 @@ function listDetails({ ref, row, title }, trip, { t, language }) {
         }),
       ];
     case 'allergy':
-      return [t('allergy.cardSummary', describeDietProfile(row, { t, language }))];
+      return [t('allergy.personSummary', describeDietProfile(row, { t, language }))];
     default:
       throw new Error(`card kind ${ref.kind} has no description`);
   }

@@ -6,6 +6,15 @@ import { optionalNoteSchema, optionalTextSchema } from './fieldSchemas';
 export const PERSON_TYPES = ['self', 'child', 'companion'];
 export const SEVERITIES = ['avoid', 'severe'];
 
+export const EMPTY_DIET_PROFILE = {
+  personType: 'self',
+  personName: null,
+  items: [],
+  freeText: null,
+  severity: 'avoid',
+  severityOverrides: {},
+};
+
 const severitySchema = v.picklist(SEVERITIES, 'invalid');
 
 const itemIdsSchema = v.pipe(

@@ -1,1 +1,3 @@
-export const allergyRoutes = [];
+import { AllergyEditorScreen } from '../../screens/AllergyEditorScreen';
+
+export const allergyRoutes = [{ name: 'AllergyEditor', component: AllergyEditorScreen }];
