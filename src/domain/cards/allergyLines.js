@@ -3,8 +3,9 @@ import { getFood } from '../../data/allergens';
 import templates from '../../data/cardTemplates/allergy.json';
 import { getTranslation } from '../../data/pickLists';
 import { getFoodName, getInlineFoodName } from '../allergy/foodNames';
-import { createBundledLines } from './cardModel';
+import { createBundledLines, createUserLine } from './cardModel';
 import { createTemplateReader } from './cardTemplates';
+import { hasJapaneseScript } from './readability';
 
 const { getLabel, createLines } = createTemplateReader(templates);
 
@@ -66,4 +67,13 @@ export function createHiddenSourceLines(sources, languageCodes) {
   return createMultilingualLines(languageCodes, (code) =>
     formatFoodSentence('hiddenSources', sources, code),
   );
+}
+
+/** Creates the line for the text that the user typed into `field` of `profile`. */
+export function createProfileLine(role, field, { profile, countryCode }) {
+  return createUserLine(role, profile[field], {
+    fieldRef: { name: field, collection: 'dietProfiles', rowId: profile.id, field },
+    countryCode,
+    isUnreadable: hasJapaneseScript(profile[field]),
+  });
 }

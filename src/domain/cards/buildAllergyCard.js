@@ -14,21 +14,13 @@ import {
   createFoodLines,
   createHiddenSourceLines,
   createLabelLines,
+  createProfileLine,
   createRecordLines,
   createSentenceLines,
 } from './allergyLines';
-import { createBlock, createCard, createLiteralLine, createUserLine } from './cardModel';
-import { hasJapaneseScript } from './readability';
+import { createBlock, createCard, createLiteralLine } from './cardModel';
 
 const isDiet = (food) => Boolean(food.exclusions);
-
-function createProfileLine(role, field, { profile, countryCode }) {
-  return createUserLine(role, profile[field], {
-    fieldRef: { name: field, collection: 'dietProfiles', rowId: profile.id, field },
-    countryCode,
-    isUnreadable: hasJapaneseScript(profile[field]),
-  });
-}
 
 function createNameBlocks(context) {
   if (!context.profile.personName) return [];
