@@ -1,13 +1,10 @@
 import { registerRootComponent } from 'expo';
-import { enableScreens } from 'react-native-screens';
 
 import { App } from '../App';
 import { createDevServices } from './createDevServices';
 import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
+import { detachInactiveScreens } from './preview/detachInactiveScreens';
 import { PreviewShell } from './preview/PreviewShell';
-
-// Detaches inactive screens, which is the default on a phone and not in a browser.
-enableScreens();
 
 const options = Object.fromEntries(new URLSearchParams(window.location.search));
 const isDesktopWindow = window.innerWidth >= 800 && window.innerHeight >= 500;
@@ -16,6 +13,7 @@ const isDesktopWindow = window.innerWidth >= 800 && window.innerHeight >= 500;
 if (isDesktopWindow) {
   registerRootComponent(() => <PreviewShell initialOptions={options} />);
 } else {
+  detachInactiveScreens();
   const services = {
     ...createDevServices({ speechDurationMs: 2500, ...options }),
     DateTimePicker: FakeDateTimePicker,

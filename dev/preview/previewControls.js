@@ -38,7 +38,7 @@ export const PREVIEW_CONTROLS = [
     name: 'authentication',
     label: 'Authentication',
     defaultLabel: 'success',
-    values: ['cancel', 'failure', 'noBiometrics', 'noPasscode'],
+    values: ['cancel', 'failure', 'noBiometrics', 'noPasscode', 'unanswered'],
   },
   { name: 'camera', label: 'Camera permission', defaultLabel: 'granted', values: ['denied'] },
   { name: 'missingVoice', label: 'Remove a voice', defaultLabel: 'none', values: LANGUAGE_CODES },

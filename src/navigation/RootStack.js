@@ -1,9 +1,9 @@
 import { createStackNavigator } from '@react-navigation/stack';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { useShowModeDisplay } from '../hooks/useShowModeDisplay';
 import { RootTabs, TAB_ICONS } from './RootTabs';
 import { allRoutes } from './routes/allRoutes';
+import { useStackScreenOptions } from './useStackScreenOptions';
 
 const Stack = createStackNavigator();
 const stackRoutes = allRoutes.filter((route) => !(route.name in TAB_ICONS));
@@ -15,17 +15,10 @@ function StackLayout({ state, children }) {
 }
 
 export function RootStack() {
-  const shouldReduceMotion = useReducedMotion();
+  const screenOptions = useStackScreenOptions();
 
   return (
-    <Stack.Navigator
-      layout={(props) => <StackLayout {...props} />}
-      screenOptions={{
-        headerShown: false,
-        cardStyle: { flex: 1 },
-        animation: shouldReduceMotion ? 'none' : undefined,
-      }}
-    >
+    <Stack.Navigator layout={(props) => <StackLayout {...props} />} screenOptions={screenOptions}>
       <Stack.Screen name="Tabs" component={RootTabs} />
       {stackRoutes.map((route) => (
         <Stack.Screen key={route.name} {...route} />

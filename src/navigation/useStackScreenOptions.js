@@ -1,11 +1,23 @@
 import { useReducedMotion } from 'react-native-reanimated';
 
+const ZERO_DURATION = { animation: 'timing', config: { duration: 0 } };
+
+// With `animation: 'none'` the stack gives the covered screen `display: none`, under which a
+// FlashList measures its rows as 0 and loses its scroll position.
+const INSTANT_TRANSITION = {
+  animation: 'fade',
+  transitionSpec: { open: ZERO_DURATION, close: ZERO_DURATION },
+};
+
+/** The other person holds the phone on these screens, so an edge swipe must not close them. */
+export const SHOW_MODE_OPTIONS = { ...INSTANT_TRANSITION, gestureEnabled: false };
+
 export function useStackScreenOptions() {
   const shouldReduceMotion = useReducedMotion();
 
   return {
     headerShown: false,
     cardStyle: { flex: 1 },
-    animation: shouldReduceMotion ? 'none' : undefined,
+    ...(shouldReduceMotion && INSTANT_TRANSITION),
   };
 }

@@ -1,12 +1,12 @@
 import { CardsScreen } from '../../screens/CardsScreen';
 import { ShowModeScreen } from '../../screens/ShowModeScreen';
+import { SHOW_MODE_OPTIONS } from '../useStackScreenOptions';
 
 export const cardsRoutes = [
   { name: 'Cards', component: CardsScreen },
-  // The other person holds the phone in Show Mode, so an edge swipe must not close it.
   {
     name: 'ShowMode',
     component: ShowModeScreen,
-    options: { animation: 'none', gestureEnabled: false },
+    options: SHOW_MODE_OPTIONS,
   },
 ];
