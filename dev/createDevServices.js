@@ -1,5 +1,7 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
+import { browserFileSharing } from './browser/browserFileSharing';
+import { browserPrinter } from './browser/browserPrinter';
 import { createFakeServices } from './fakes/createFakeServices';
 import { SAMPLES } from './fixtures/samples';
 import { seedDatabase } from './fixtures/seedDatabase';
@@ -17,12 +19,20 @@ async function openPreviewDatabase({ database, sample }) {
   return connection;
 }
 
-/** Creates the preview's services: real SQLite, and a fake for each other device feature. */
+/**
+ * Creates the preview's services: real SQLite, the browser's own printing and file dialogs, and a
+ * fake for each other device feature.
+ */
 export function createDevServices(options) {
   const services = createFakeServices({ ...options, storage: window.localStorage });
   document.addEventListener('visibilitychange', () =>
     services.appState.setState(document.hidden ? 'background' : 'active'),
   );
 
-  return { ...services, openDatabase: () => openPreviewDatabase(options) };
+  return {
+    ...services,
+    fileSharing: browserFileSharing,
+    printer: browserPrinter,
+    openDatabase: () => openPreviewDatabase(options),
+  };
 }

@@ -1,3 +1,6 @@
+import { createFakeFileSharing } from '../createFakeFileSharing';
+import { createFakePrinter } from '../createFakePrinter';
+
 export function createTransferFakes() {
-  return {};
+  return { fileSharing: createFakeFileSharing(), printer: createFakePrinter() };
 }

@@ -1,3 +1,6 @@
+import { fileSharing } from '../fileSharing';
+import { printer } from '../printer';
+
 export function createTransferServices() {
-  return {};
+  return { fileSharing, printer };
 }
