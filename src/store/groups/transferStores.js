@@ -1,3 +1,5 @@
-export async function createTransferStores() {
-  return {};
+import { createBackupStore } from '../backupStore';
+
+export async function createTransferStores(database, services, stores) {
+  return { backupStore: createBackupStore(database, services, stores) };
 }
