@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildTrip } from '../../dev/fixtures/factories';
+import { buildDietProfile, buildTrip } from '../../dev/fixtures/factories';
 import { bangkokTrip, shanghaiTrip } from '../../dev/fixtures/sampleTrips';
 import { renderApp } from '../renderApp';
 import { openTab, pressButton, selectRadio } from '../userActions';
@@ -143,6 +143,20 @@ describe('country', () => {
 });
 
 describe('help cards', () => {
+  it('links an allergy card to the ambulance number of the current country', async () => {
+    const dietProfiles = [buildDietProfile({ items: ['egg'], severity: 'severe' })];
+    await renderApp({
+      trips: [buildTrip({ ...shanghaiTrip, dietProfiles })],
+      now: '2027-05-07T03:00Z',
+    });
+    await pressButton('Cards');
+    await pressButton(/^Allerg/);
+
+    await pressButton('Card for a reaction');
+
+    expect(await screen.findByText('999')).toBeOnTheScreen();
+  });
+
   it('shows the allergens of a severe profile in Show Mode', async () => {
     await openEmergency({ trips: [bangkokTrip] });
     await pressButton(/^Help cards/);

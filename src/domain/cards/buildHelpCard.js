@@ -3,10 +3,9 @@ import templates from '../../data/cardTemplates/help.json';
 import { getCountry } from '../../data/countries';
 import { getDefaultLanguageCode } from '../../data/languages';
 import { hasSevereRestriction, selectRestrictions } from '../allergy/severity';
-import { createRecordLines } from './allergyLines';
-import { createBlock, createCard, createLiteralLine, createUserLine } from './cardModel';
+import { createProfileLine, createRecordLines } from './allergyLines';
+import { createBlock, createCard, createLiteralLine } from './cardModel';
 import { createTemplateReader } from './cardTemplates';
-import { hasJapaneseScript } from './readability';
 
 const { createLines } = createTemplateReader(templates);
 
@@ -19,19 +18,18 @@ const REPORT_PURPOSE_KEYS = {
 
 /** Creates the block with the number of `serviceId`, and one for the general number if it differs. */
 function createNumberBlocks(serviceId, { countryCode, languageCode }) {
-  const { emergency } = getCountry(countryCode);
-  const createNumberBlock = (type, id) =>
-    createBlock(
-      type,
-      [createLiteralLine('primary', emergency[id], 'en')],
-      createLines(id, languageCode),
-    );
-  const hasOtherNumber = emergency.general && emergency.general !== emergency[serviceId];
+  const { emergency, nameEn } = getCountry(countryCode);
+  const createNumberLine = (id) => createLiteralLine('primary', emergency[id], 'en');
+  // The country's name lets a bystander see when the card was opened across a border.
+  const serviceLines = [createNumberLine(serviceId), createLiteralLine('detail', nameEn, 'en')];
+  const blocks = [createBlock('hero', serviceLines, createLines(serviceId, languageCode))];
 
-  return [
-    createNumberBlock('hero', serviceId),
-    ...(hasOtherNumber ? [createNumberBlock('field', 'general')] : []),
-  ];
+  if (emergency.general && emergency.general !== emergency[serviceId]) {
+    blocks.push(
+      createBlock('field', [createNumberLine('general')], createLines('general', languageCode)),
+    );
+  }
+  return blocks;
 }
 
 function createCallBlocks(requestKey, serviceId, context) {
@@ -45,19 +43,7 @@ function createAllergenBlock(context) {
   const { profile, languageCode } = context;
   const { items, freeText } = selectRestrictions(profile, 'severe');
   const lines = items.flatMap((itemId) => createRecordLines(getFood(itemId), [languageCode]));
-  if (freeText)
-    lines.push(
-      createUserLine('primary', freeText, {
-        fieldRef: {
-          name: 'freeText',
-          collection: 'dietProfiles',
-          rowId: profile.id,
-          field: 'freeText',
-        },
-        countryCode: context.countryCode,
-        isUnreadable: hasJapaneseScript(freeText),
-      }),
-    );
+  if (freeText) lines.push(createProfileLine('primary', 'freeText', context));
   return createBlock('field', lines, createLines('severeAllergens', languageCode));
 }
 

@@ -40,6 +40,13 @@ describe.each(['police', 'ambulance'])('%s card', (topic) => {
     expect(buildTopicCard(topic, 'KR').title.languageCode).toBe('ko');
   });
 
+  it('names the country of the number', () => {
+    expect(buildTopicCard(topic, 'HK').blocks[1].lines.map(({ text }) => text)).toEqual([
+      '999',
+      'Hong Kong',
+    ]);
+  });
+
   it('adds a general number that differs', () => {
     expect(listPrimaryTexts(buildTopicCard(topic, 'FR')).at(-1)).toBe('112');
   });
