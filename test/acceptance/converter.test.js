@@ -74,7 +74,7 @@ describe('currency', () => {
 
     await openConverter(null, { trips, now: '2027-05-04T03:00Z' });
 
-    expect(screen.getByRole('button', { name: 'Currency: EUR Euro (France)' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Currency: EUR France' })).toBeOnTheScreen();
   });
 
   it('can be picked without a trip', async () => {

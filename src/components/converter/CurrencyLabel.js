@@ -21,13 +21,7 @@ export function CurrencyLabel({ currencyCode, onOpenPicker }) {
   const country = getCountry(useCurrentCountryCode());
   // The euro is the one currency whose name does not say which country made it the default.
   const needsCountryName = country?.currency === currencyCode && country.code !== currency.flagCode;
-  const currencyName = getInterfaceName(currency, i18n.language);
-  const name = needsCountryName
-    ? t('converter.currencyInCountry', {
-        currency: currencyName,
-        country: getInterfaceName(country, i18n.language),
-      })
-    : currencyName;
+  const name = getInterfaceName(needsCountryName ? country : currency, i18n.language);
   const isForeign = currencyCode !== HOME_CURRENCY_CODE;
 
   const content = (

@@ -50,10 +50,10 @@ const styles = StyleSheet.create({
   option: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: 6,
     width: '48.8%',
     minHeight: sizes.control,
-    paddingLeft: spacing.md,
+    paddingLeft: spacing.sm,
     borderRadius: radii.input,
     backgroundColor: colors.panel,
   },
