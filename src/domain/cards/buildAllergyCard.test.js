@@ -113,7 +113,7 @@ describe('hidden sources', () => {
 
 describe('diets', () => {
   it('say what they exclude', () => {
-    expect(getCardText(buildCardIn('TH', { items: ['halal'] }))).toContain('use no pork');
+    expect(getCardText(buildCardIn('TH', { items: ['halal'] }))).toContain('not use pork');
   });
 
   it('are not drawn as a forbidden item', () => {
