@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import { SAMPLES } from '../dev/fixtures/samples';
 import { formatDateWithWeekday } from '../src/utils/formatDates';
 import { test } from './previewTest';
 
@@ -45,6 +46,27 @@ test.describe('booklet of a 366-day trip', () => {
       await expectDayAtTop(page, date);
     });
   }
+
+  test('stays on the chosen day after a visit to another tab', async ({ app, page }) => {
+    await getDayCell(page, '2028-01-22').click();
+    await expectDayAtTop(page, '2028-01-22');
+
+    await app.openTab('TripOverview');
+    await app.openTab('Booklet');
+
+    await expectDayAtTop(page, '2028-01-22');
+  });
+
+  test('stays on the day after one of its places is edited', async ({ app, page }) => {
+    const { name } = SAMPLES.limit()[0].places.find((place) => place.date === TODAY);
+    await app.pressButton(new RegExp(`^${name} `));
+    await page.getByRole('textbox').first().fill('凱旋門');
+
+    await app.pressButton(app.t('common.save'));
+
+    await expect(page.getByRole('button', { name: /^凱旋門/ })).toBeInViewport();
+    await expectDayAtTop(page, TODAY);
+  });
 
   test('moves the selected day as the list scrolls', async ({ page }) => {
     await page.getByRole('heading', getDayName(TODAY)).hover();

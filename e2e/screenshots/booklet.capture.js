@@ -25,3 +25,13 @@ test('nights with no stay', async ({ app, captureScreen, interfaceLanguage }) =>
   await app.pressButton(app.t('booklet.exemptOn', { date }));
   await captureScreen('booklet-exempt-night');
 });
+
+test('undated place', async ({ app, captureScreen }) => {
+  await app.openPreview({ sample: 'paris' });
+  await app.openTab('Booklet');
+  await app.pressButton('マレ地区を散歩');
+  await app.pressButton(app.t('common.clearField', { label: app.t('common.date') }));
+  await app.pressButton(app.t('common.save'));
+  await app.pressByRole('radio', app.t('booklet.undated'));
+  await captureScreen('booklet-undated');
+});

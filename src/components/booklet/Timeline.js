@@ -28,10 +28,6 @@ function TimelineItem({ item, today }) {
   }
 }
 
-function isScrolledToEnd({ contentOffset, layoutMeasurement, contentSize }) {
-  return Math.ceil(contentOffset.y + layoutMeasurement.height) >= Math.floor(contentSize.height);
-}
-
 /** The day strip and the list that it scrolls. Both open on `today` if the booklet has that date. */
 export const Timeline = memo(function Timeline({ trip, today }) {
   const { sections, items } = useMemo(() => buildTimeline(trip), [trip]);
@@ -50,16 +46,14 @@ export const Timeline = memo(function Timeline({ trip, today }) {
     [sections],
   );
 
-  const selectVisibleSection = useCallback(
-    ({ nativeEvent }) => {
-      // The first visible item can be the last pixel of the previous day, so the second one decides.
-      const { sectionIndex } = items[listRef.current.getFirstVisibleIndex() + 1] ?? items.at(-1);
-      // The last days cannot reach the top of the list, so one that was tapped stays selected.
-      const isAtEnd = isScrolledToEnd(nativeEvent);
-      setSelectedIndex((index) => (isAtEnd ? Math.max(index, sectionIndex) : sectionIndex));
-    },
-    [items],
-  );
+  const selectVisibleSection = useCallback(() => {
+    const { startIndex, endIndex } = listRef.current.computeVisibleIndices();
+    // The first visible item can be the last pixel of the previous day, so the second one decides.
+    const { sectionIndex } = items[startIndex + 1] ?? items.at(-1);
+    // The last days cannot reach the top of the list, so one that was tapped stays selected.
+    const isAtEnd = endIndex === items.length - 1;
+    setSelectedIndex((index) => (isAtEnd ? Math.max(index, sectionIndex) : sectionIndex));
+  }, [items]);
 
   const renderItem = useCallback(({ item }) => <TimelineItem item={item} today={today} />, [today]);
 
