@@ -4,11 +4,13 @@ import { setTimeout as delay } from 'node:timers/promises';
 // React Navigation finishes a transition from a timer of up to 32 ms, even with animation off.
 const TRANSITION_TIMEOUT_MS = 40;
 
+export const waitForTransition = () => act(() => delay(TRANSITION_TIMEOUT_MS));
+
 /** Presses the last match, which is the one in an open dialog or sheet if there is one. */
 export async function pressByRole(role, name) {
   const elements = await screen.findAllByRole(role, { name });
   await fireEventAsync.press(elements.at(-1));
-  await act(() => delay(TRANSITION_TIMEOUT_MS));
+  await waitForTransition();
 }
 
 export const pressButton = (name) => pressByRole('button', name);
