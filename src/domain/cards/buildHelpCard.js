@@ -3,7 +3,7 @@ import templates from '../../data/cardTemplates/help.json';
 import { getCountry } from '../../data/countries';
 import { getDefaultLanguageCode } from '../../data/languages';
 import { hasSevereRestriction, selectRestrictions } from '../allergy/severity';
-import { createProfileLine, createRecordLines } from './allergyLines';
+import { createFoodLines, createProfileLine } from './allergyLines';
 import { createBlock, createCard, createLiteralLine } from './cardModel';
 import { createTemplateReader } from './cardTemplates';
 
@@ -42,7 +42,7 @@ function createCallBlocks(requestKey, serviceId, context) {
 function createAllergenBlock(context) {
   const { profile, languageCode } = context;
   const { items, freeText } = selectRestrictions(profile, 'severe');
-  const lines = items.flatMap((itemId) => createRecordLines(getFood(itemId), [languageCode]));
+  const lines = items.flatMap((itemId) => createFoodLines(getFood(itemId), [languageCode]));
   if (freeText) lines.push(createProfileLine('primary', 'freeText', context));
   return createBlock('field', lines, createLines('severeAllergens', languageCode));
 }

@@ -99,6 +99,12 @@ describe('allergic reaction card', () => {
     expect(listPrimaryTexts(card).slice(3)).toEqual(['Peanuts']);
   });
 
+  it('gives the examples of an allergen group', () => {
+    const { lines } = buildReactionCard({ items: ['shellfish'] }).blocks.at(-1);
+
+    expect(lines.map(({ text }) => text)).toContainEqual(expect.stringContaining('octopus'));
+  });
+
   it('prints severe free text as typed', () => {
     expect(listPrimaryTexts(buildReactionCard({ freeText: 'Lychee' }))).toContain('Lychee');
   });
