@@ -6,6 +6,8 @@ import { TextBox } from './TextBox';
 export function FieldTextBox({ field, onChangeText, ...inputProps }) {
   const { value, errorMessage, inputRef, onChange, onBlur } = field;
   const text = value ?? '';
+  // A field that started as null returns to null, or the form would count it as changed.
+  const [emptyValue] = useState(value === null ? null : '');
   const [input, setInput] = useState({ key: 0, defaultText: text, currentText: text });
 
   // The input is uncontrolled, so text set by the form, not by typing, needs a new input.
@@ -15,7 +17,7 @@ export function FieldTextBox({ field, onChangeText, ...inputProps }) {
 
   function handleChangeText(currentText) {
     setInput({ ...input, currentText });
-    onChange(currentText);
+    onChange(currentText || emptyValue);
     onChangeText?.(currentText, text);
   }
 
