@@ -1,4 +1,4 @@
-import { SEARCH_TIMEOUT_MS } from '../../src/config/geocoder';
+import { SEARCH_TIMEOUT_MS } from '../../src/config/addressSearch';
 
 const ADDRESSES = [
   { name: 'Hôtel des Lilas', label: '12 rue des Lilas, 75019 Paris', lat: 48.8786, lng: 2.3967 },

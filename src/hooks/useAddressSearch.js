@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { MIN_QUERY_LENGTH, SEARCH_DEBOUNCE_MS, SEARCH_TIMEOUT_MS } from '../config/geocoder';
+import { MIN_QUERY_LENGTH, SEARCH_DEBOUNCE_MS, SEARCH_TIMEOUT_MS } from '../config/addressSearch';
 import { useServices } from '../context/ServicesContext';
 import { normalizeSingleLineText } from '../utils/normalizeText';
 

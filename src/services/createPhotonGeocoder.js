@@ -1,4 +1,4 @@
-import { MAX_ADDRESS_COUNT } from '../config/geocoder';
+import { MAX_ADDRESS_COUNT } from '../config/addressSearch';
 import { formatAddress } from '../utils/formatAddress';
 
 function toAddress({ properties = {}, geometry }) {
