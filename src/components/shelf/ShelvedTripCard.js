@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Line } from 'react-native-svg';
 
 import { countTripDays } from '../../domain/trips/durations';
 import { getTripTitle } from '../../domain/trips/getTripTitle';
@@ -11,6 +10,7 @@ import { Icon } from '../common/Icon';
 import { Panel } from '../common/Panel';
 import { Tag } from '../common/Tag';
 import { Touchable } from '../common/Touchable';
+import { DashedLine } from '../home/DashedLine';
 import { TripSummary } from '../trips/TripSummary';
 
 /** A trip on the shelf. Each of the three callbacks receives `trip`. */
@@ -39,10 +39,9 @@ export const ShelvedTripCard = memo(function ShelvedTripCard({
         trip={trip}
         trailing={<Tag label={t('common.dayCount', { count: countTripDays(trip) })} />}
       />
-      {/* iOS cannot dash the border of a single side. */}
-      <Svg aria-hidden width="100%" height={1}>
-        <Line x2="100%" stroke={colors.strongBorder} strokeWidth={2} strokeDasharray="3 3" />
-      </Svg>
+      <View style={styles.divider}>
+        <DashedLine color={colors.strongBorder} dashLength={3} />
+      </View>
       <View style={styles.actions}>
         {actions.map(({ label, icon, color, onPress }) => (
           <Touchable
@@ -64,6 +63,7 @@ export const ShelvedTripCard = memo(function ShelvedTripCard({
 
 const styles = StyleSheet.create({
   panel: { padding: 0 },
+  divider: { flexDirection: 'row' },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,6 +1,7 @@
 import { countDaysBetween, getDatePart, isValidDate } from '../../utils/calendarDates';
 import { findLastLeg } from './findLastLeg';
 import { findReturnFlight } from './flights';
+import { getFlightEnd } from './journeys';
 
 // Across the date line, a flight lands from one calendar day before it departs to two days after.
 const MIN_ARRIVAL_DAY_OFFSET = -1;
@@ -40,10 +41,7 @@ function listDateTimesAbroad(trip, flight) {
   );
   const legs = [...otherLegs, flight];
 
-  if (flight.direction === 'outbound') {
-    const lastLeg = findLastLeg(legs);
-    return [lastLeg.arriveLocal ?? lastLeg.departLocal];
-  }
+  if (flight.direction === 'outbound') return [getFlightEnd(findLastLeg(legs))];
   if (flight.direction === 'return') return [findReturnFlight({ flights: legs }).departLocal];
   return [flight.departLocal, flight.arriveLocal].filter(Boolean);
 }

@@ -1,4 +1,5 @@
 import { sortBy } from '../../utils/sortBy';
+import { getFlightEnd } from './journeys';
 
 /**
  * Returns the flight that ends the journey made of `legs`, or undefined when there is none.
@@ -8,5 +9,5 @@ export function findLastLeg(legs) {
   const departureCodes = new Set(legs.map((leg) => leg.fromIata).filter(Boolean));
   const finalLegs = legs.filter((leg) => !departureCodes.has(leg.toIata));
   const candidates = finalLegs.length > 0 ? finalLegs : legs;
-  return sortBy(candidates, (leg) => leg.arriveLocal ?? leg.departLocal).at(-1);
+  return sortBy(candidates, getFlightEnd).at(-1);
 }

@@ -22,13 +22,13 @@ export function prefillTrip(existingTrips) {
   };
 }
 
-const listLegs = (trip, direction) =>
+const listFlights = (trip, direction) =>
   trip.flights.filter((flight) => flight.direction === direction);
 
 /** Returns the outbound leg that the next return leg reverses, or undefined. */
 function findLegToReverse(trip) {
-  const outboundLegs = listLegs(trip, 'outbound');
-  const lastReturnLeg = findLastLeg(listLegs(trip, 'return'));
+  const outboundLegs = listFlights(trip, 'outbound');
+  const lastReturnLeg = findLastLeg(listFlights(trip, 'return'));
   return lastReturnLeg
     ? outboundLegs.find((leg) => leg.toIata && leg.toIata === lastReturnLeg.toIata)
     : findLastLeg(outboundLegs);
@@ -38,7 +38,7 @@ function findLegToReverse(trip) {
 export function prefillFlight(trip, initialValues = {}) {
   const direction =
     initialValues.direction ??
-    ['outbound', 'return'].find((candidate) => listLegs(trip, candidate).length === 0) ??
+    ['outbound', 'return'].find((candidate) => listFlights(trip, candidate).length === 0) ??
     'other';
   const departureDate = { outbound: trip.startDate, return: trip.endDate }[direction];
   const reversedLeg = direction === 'return' ? findLegToReverse(trip) : undefined;
