@@ -30,13 +30,13 @@ it('acceptance check 11: severe shellfish shows Thai, English and the severity l
   await openCards();
   await pressButton('Make a card');
   await pickFromSheet('shellfish', /^Shellfish/);
-  await selectRadio('Shellfish (shrimp, crab, molluscs): Life-threatening');
+  await selectRadio('Shellfish (shrimp, prawns, crab, molluscs): Life-threatening');
   await pressButton('Save');
 
   const card = await showAllergyCard();
 
   expect(card.getByText('กุ้ง ปู หอย')).toBeOnTheScreen();
-  expect(card.getByText('Shellfish (shrimp, crab, molluscs)')).toBeOnTheScreen();
+  expect(card.getByText('Shellfish (shrimp, prawns, crab, molluscs)')).toBeOnTheScreen();
   expect(card.getByText('อาจเป็นอันตรายถึงชีวิต')).toBeOnTheScreen();
   expect(card.getByText('This can be life-threatening.')).toBeOnTheScreen();
 });
