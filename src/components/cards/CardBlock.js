@@ -7,19 +7,20 @@ import { CardLine } from './CardLine';
 import { chooseFontSize } from './chooseFontSize';
 
 const REGULAR_SIZES = {
-  fontSizes: { alert: 22, request: 22, statement: 27, field: 27, item: 32, note: 22 },
+  fontSizes: { alert: 22, request: 22, statement: 27, field: 27, item: 30, note: 20 },
   iconSize: 36,
 };
 // On a 320 pt screen, "Macadamianoten" still fits one line beside its icon.
 const NARROW_SIZES = {
-  fontSizes: { ...REGULAR_SIZES.fontSizes, alert: 20, statement: 22, item: 27, note: 20 },
+  fontSizes: { ...REGULAR_SIZES.fontSizes, alert: 20, statement: 23, item: 27, note: 18 },
   iconSize: 28,
 };
 const COMPACT_SIZES = {
   fontSizes: { alert: 17, statement: 17, field: 20, item: 20, note: 14 },
   iconSize: 24,
 };
-const MIN_REGULAR_WIDTH = 330;
+const MIN_REGULAR_WIDTH = 305;
+const SPACIOUS_BLOCK_TYPES = ['statement', 'item', 'note'];
 
 function chooseSizes(isCompact, heroArea) {
   if (isCompact) return COMPACT_SIZES;
@@ -72,12 +73,20 @@ export function CardBlock({ block, heroArea, hasDivider, isGlossVisible, isCompa
   const { type, label, lines, isSevere } = block;
   const { fontSizes, iconSize } = chooseSizes(isCompact, heroArea);
   const iconProps = getIconProps(block);
+  const isSpacious = !isCompact && SPACIOUS_BLOCK_TYPES.includes(type);
   const isVisible = (line) => isGlossVisible || line.role !== 'gloss';
   const primaryFontSize =
     type === 'hero' ? chooseFontSize(lines[0].text ?? '', heroArea) : fontSizes[type];
 
   return (
-    <View style={[styles.block, hasDivider && styles.divider, type === 'alert' && styles.alert]}>
+    <View
+      style={[
+        styles.block,
+        isSpacious && styles.spacious,
+        hasDivider && styles.divider,
+        type === 'alert' && styles.alert,
+      ]}
+    >
       {iconProps && <Icon size={iconSize} {...iconProps} />}
       <View style={styles.lines}>
         {label.length > 0 && <BlockLabel lines={label.filter(isVisible)} isSevere={isSevere} />}
@@ -96,6 +105,7 @@ export function CardBlock({ block, heroArea, hasDivider, isGlossVisible, isCompa
 
 const styles = StyleSheet.create({
   block: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 7 },
+  spacious: { paddingVertical: spacing.md },
   divider: { borderTopWidth: 1, borderTopColor: cardColors.divider },
   alert: {
     marginVertical: spacing.sm,
