@@ -87,24 +87,28 @@ export function CardBlock({ block, heroArea, hasDivider, isGlossVisible, isCompa
         type === 'alert' && styles.alert,
       ]}
     >
-      {iconProps && <Icon size={iconSize} {...iconProps} />}
-      <View style={styles.lines}>
-        {label.length > 0 && <BlockLabel lines={label.filter(isVisible)} isSevere={isSevere} />}
-        {lines.filter(isVisible).map((line, index) => (
-          <CardLine
-            key={index}
-            line={line}
-            primaryFontSize={primaryFontSize}
-            color={getLineColor(type, line.role)}
-          />
-        ))}
+      {label.length > 0 && <BlockLabel lines={label.filter(isVisible)} isSevere={isSevere} />}
+      <View style={styles.row}>
+        {iconProps && (
+          <Icon size={iconSize} style={type === 'item' && styles.itemIcon} {...iconProps} />
+        )}
+        <View style={styles.lines}>
+          {lines.filter(isVisible).map((line, index) => (
+            <CardLine
+              key={index}
+              line={line}
+              primaryFontSize={primaryFontSize}
+              color={getLineColor(type, line.role)}
+            />
+          ))}
+        </View>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  block: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 7 },
+  block: { paddingVertical: 7 },
   spacious: { paddingVertical: spacing.md },
   divider: { borderTopWidth: 1, borderTopColor: cardColors.divider },
   alert: {
@@ -114,11 +118,14 @@ const styles = StyleSheet.create({
     borderRadius: radii.panel,
     backgroundColor: cardColors.severe,
   },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  // Level with the food's name, so that the name is never on screen without its sign.
+  itemIcon: { alignSelf: 'flex-start', marginTop: spacing.xs },
   lines: { flex: 1 },
   label: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
   severeLabel: {
     alignSelf: 'flex-start',
-    marginTop: spacing.xs,
+    marginBottom: spacing.xs,
     paddingHorizontal: spacing.sm,
     borderRadius: radii.tag,
     backgroundColor: cardColors.severe,

@@ -16,10 +16,12 @@ export function CardTile({ card, label, icon = CARD_ICONS[card.ref.kind], descri
     <Touchable style={styles.tile} onPress={onPress}>
       <View style={styles.header}>
         <View style={styles.labels}>
-          <Icon name={icon} size={17} color={kindColor} />
-          <AppText variant="smallStrong" color={kindColor} style={styles.kind}>
-            {label ?? t(`cards.kinds.${card.ref.kind}`)}
-          </AppText>
+          <View style={styles.kind}>
+            <Icon name={icon} size={17} color={kindColor} />
+            <AppText variant="smallStrong" color={kindColor} style={styles.kindText}>
+              {label ?? t(`cards.kinds.${card.ref.kind}`)}
+            </AppText>
+          </View>
           <CardTags card={card} />
         </View>
         <Icon name="expand" size={18} color={cardColors.supportingText} />
@@ -58,5 +60,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  kind: { flexGrow: 1, flexShrink: 1 },
+  kind: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: spacing.sm },
+  kindText: { flexShrink: 1 },
 });

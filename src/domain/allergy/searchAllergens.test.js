@@ -29,6 +29,7 @@ describe('findMentionedAllergens', () => {
     ['玉子', ['egg']],
     ['蕎麦とｴﾋﾞ', ['buckwheat', 'shrimp']],
     ['すいか', ['watermelon']],
+    ['shrimp', ['shrimp']],
     ['Eggplant', ['eggplant']],
     ['nutmeg, veggie', []],
     ['', []],
