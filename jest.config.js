@@ -16,6 +16,8 @@ function createNodeProject(displayName, timeZone, testMatch) {
     testMatch,
     testEnvironment: '<rootDir>/test/TimeZoneEnvironment.js',
     testEnvironmentOptions: { timeZone },
+    // babel-preset-expo rewrites process.env.EXPO_PUBLIC_* to an import of this ES module.
+    transformIgnorePatterns: ['/node_modules/(?!expo/virtual/)'],
   };
 }
 

@@ -1,10 +1,15 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { setTimeout as delay } from 'node:timers/promises';
 
-// React Navigation finishes a transition from a timer of up to 32 ms, even with animation off.
-const TRANSITION_TIMEOUT_MS = 40;
+// React Navigation finishes a transition through a chain of timers, even with animation off. Waiting
+// in as many steps outlasts that chain however late each timer fires.
+const TRANSITION_DELAYS_MS = [1, 1, 1, 17, 33];
 
-export const waitForTransition = () => act(() => delay(TRANSITION_TIMEOUT_MS));
+export function waitForTransition() {
+  return act(async () => {
+    for (const delayMs of TRANSITION_DELAYS_MS) await delay(delayMs);
+  });
+}
 
 /** Presses the last match, which is the one in an open dialog or sheet if there is one. */
 export async function pressByRole(role, name) {

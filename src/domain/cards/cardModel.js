@@ -13,7 +13,7 @@
 //          primary      what the other person reads first
 //          secondary    a second prominent line, such as an address
 //          detail       supporting text
-//          translation  English
+//          translation  English, or another language of the card's country
 //          gloss        Japanese, shown on request
 //          missing      no text; `fieldRef` names the empty field
 // fieldRef: { name, collection, rowId, field } locates a value in its editor.
