@@ -8,9 +8,10 @@ import { useActiveTrip, useTripStore } from './useStores';
 
 /**
  * Edits the row of `collection` that the route names, or adds one that starts from
- * `prefillRow(trip, initialValues)`. `editorProps` are the props of its EditorScreen.
+ * `prefillRow(trip, initialValues)`. `convertSavedRow(row)` returns a stored row's form values.
+ * `editorProps` are the props of its EditorScreen.
  */
-export function useRowEditor(collection, schema, prefillRow) {
+export function useRowEditor(collection, schema, prefillRow, convertSavedRow = (row) => row) {
   const { t } = useTranslation();
   const { rowId, initialValues } = useRoute().params ?? {};
   const saveRow = useTripStore((state) => state.saveRow);
@@ -18,7 +19,10 @@ export function useRowEditor(collection, schema, prefillRow) {
   // The trip as it was on opening. Otherwise a saved stay would overlap itself while the screen closes.
   const [trip] = useState(useActiveTrip());
   const savedRow = trip[collection].find((row) => row.id === rowId);
-  const form = useEditorForm(schema, savedRow ?? prefillRow(trip, initialValues));
+  const form = useEditorForm(
+    schema,
+    savedRow ? convertSavedRow(savedRow) : prefillRow(trip, initialValues),
+  );
 
   /** Moves a new row to the country of `date`, unless the user has picked a country. */
   function updateCountryForDate(date) {
