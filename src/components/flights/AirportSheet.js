@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getAirportNames } from '../../data/airports';
 import { searchAirports, suggestAirports } from '../../domain/trips/searchAirports';
@@ -15,7 +15,6 @@ import { SearchBox } from '../forms/SearchBox';
 /** Picks an airport code, or null. Until the user types, it lists airports of `countryCodes`. */
 export function AirportSheet({ title, countryCodes, isClearable, onSelect, onDismiss }) {
   const { t, i18n } = useTranslation();
-  const { height } = useWindowDimensions();
   const [query, setQuery] = useState('');
   const airports = query.trim() ? searchAirports(query) : suggestAirports(countryCodes);
 
@@ -55,8 +54,7 @@ export function AirportSheet({ title, countryCodes, isClearable, onSelect, onDis
       }
       onDismiss={onDismiss}
     >
-      {/* The sheet keeps its full height, so the search box does not move while the user types. */}
-      <View style={{ minHeight: height }}>
+      <View style={styles.results}>
         {airports.map(renderAirport)}
         {airports.length === 0 && <Notice tone="neutral" message={t('airports.empty')} />}
       </View>
@@ -65,5 +63,7 @@ export function AirportSheet({ title, countryCodes, isClearable, onSelect, onDis
 }
 
 const styles = StyleSheet.create({
+  // About the space above the keyboard, so the sheet does not jump as the results change.
+  results: { minHeight: 200 },
   code: { justifyContent: 'center', minWidth: 52, minHeight: 32 },
 });
