@@ -1,6 +1,7 @@
 import { normalizeSearchText } from './phraseIndex';
 
 const TERM_TYPES = {
+  noun: { weight: 1.5, isWord: true },
   word: { weight: 1, isWord: true },
   stem: { weight: 0.5, isWord: true },
   kanji: { weight: 0.4, isWord: false },
@@ -13,7 +14,7 @@ const JAPANESE = /[ぁ-ヿ一-鿿]/;
 const KANJI = /[一-鿿]/g;
 const ONE_KANA = /^[ぁ-ゖ]$/;
 const TWO_KANA = /^[ぁ-ゖー]{2}$/;
-// Japanese has no spaces, but a change of script usually starts a new word.
+// Japanese has no spaces, but a run of kanji, katakana or Latin letters is usually a noun.
 const SCRIPT_RUNS = /[一-鿿々]{2,}|[一-鿿](?=[はがをにのへ])|[ァ-ヶ][ァ-ヶー]+|[a-z][a-z-]+|\d+/gi;
 // These end many phrases, so they say little about which one is meant.
 const REQUEST_ENDING =
@@ -52,7 +53,8 @@ function listTokenTerms(token, vocabulary) {
   const stem = topic.replace(INFLECTION, '');
   const scriptRuns = (token.match(SCRIPT_RUNS) ?? []).map(normalizeSearchText);
   return [
-    ...createTerms('word', [text, topic, ...scriptRuns, ...listVocabularyWords(topic, vocabulary)]),
+    ...createTerms('noun', scriptRuns),
+    ...createTerms('word', [text, topic, ...listVocabularyWords(topic, vocabulary)]),
     ...createTerms('stem', ONE_KANA.test(stem) ? [] : [stem]),
     ...createTerms('kanji', topic.match(KANJI) ?? []),
     ...createTerms('ending', [ending]),

@@ -30,13 +30,13 @@ function interpretQuery(query, index) {
   return convertRomaji(text, index.allText) ?? query.replace(UNFINISHED_SYLLABLE, '$1');
 }
 
-// An unknown word such as 腰痛 or 着てみる still matches through half of its kanji.
+// An unknown word such as 腰痛 or 着てみる still matches through its kanji.
 function hasDirectMatch(terms, index) {
   const isIndexed = (term) => index.allText.includes(term.text);
   const kanjiTerms = terms.filter((term) => term.type === 'kanji');
   return (
     terms.some((term) => term.isWord && isIndexed(term)) ||
-    kanjiTerms.filter(isIndexed).length >= Math.max(1, kanjiTerms.length / 2)
+    (kanjiTerms.length > 0 && kanjiTerms.every(isIndexed))
   );
 }
 
