@@ -38,6 +38,10 @@ for (const sample of ['bangkok', 'shanghai']) {
     await app.openTab('Phrases');
     await selectScene(app, 'emergency');
     await captureScreen(`phrases-${sample}`);
+    const { ja } = getPhrase('restaurant.containsShrimp');
+    await app.enterText(app.t('phrases.search'), ja);
+    await app.pressButton(`${app.t('phrases.kinds.say')} ${ja}`);
+    await captureScreen(`show-phrase-${sample}`);
   });
 }
 

@@ -18,7 +18,12 @@ export function PhraseText({ phrase, tag, fontSize }) {
           {phrase.ja}
         </AppText>
       </View>
-      <AppText variant="header" fontSize={fontSize} languageCode={languageCode}>
+      <AppText
+        variant="header"
+        fontSize={fontSize}
+        languageCode={languageCode}
+        maxFontSizeMultiplier={1.6}
+      >
         {text}
       </AppText>
       <KanaReading kana={kana} variant="small" />

@@ -1,14 +1,22 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { cardColors, radii, spacing } from '../../styles/tokens';
+import { cardColors, radii, sizes, spacing } from '../../styles/tokens';
 import { CardLine } from '../cards/CardLine';
 import { Touchable } from '../common/Touchable';
 
 const REPLY_FONT_SIZE = 22;
+// A lower window drops the English lines, because a reply below the fold is rarely chosen.
+const MIN_HEIGHT_FOR_TRANSLATION = 700;
 
 /** A large tappable reply on a phrase card. */
 export function ReplyOption({ lines, isGlossVisible, isSelected, ...pressableProps }) {
-  const visibleLines = lines.filter((line) => isGlossVisible || line.role !== 'gloss');
+  const { height } = useWindowDimensions();
+  const visibilityByRole = {
+    primary: true,
+    translation: height >= MIN_HEIGHT_FOR_TRANSLATION,
+    gloss: isGlossVisible,
+  };
+  const visibleLines = lines.filter((line) => visibilityByRole[line.role]);
 
   return (
     <Touchable
@@ -34,7 +42,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minWidth: 132,
     maxWidth: '100%',
-    minHeight: 64,
+    minHeight: sizes.control,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderWidth: 1,

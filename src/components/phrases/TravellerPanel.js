@@ -13,10 +13,11 @@ const MAX_FONT_SCALE = 1.5;
  */
 export function TravellerPanel({ phrase, languageCode, reply }) {
   const { t } = useTranslation();
+  const isCompact = phrase.replies.length > 0;
 
   return (
-    <View aria-live="polite" style={styles.container}>
-      <ScrollView bounces={false} tabIndex={0} style={styles.surface}>
+    <View aria-live="polite" style={[styles.container, isCompact && styles.compact]}>
+      <ScrollView persistentScrollbar bounces={false} tabIndex={0} style={styles.surface}>
         <View accessible aria-hidden={Boolean(reply)} style={styles.content}>
           <AppText variant="caption" languageCode="ja" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {phrase.ja}
@@ -24,7 +25,7 @@ export function TravellerPanel({ phrase, languageCode, reply }) {
           <KanaReading
             kana={phrase.translations[languageCode].kana}
             variant="strong"
-            fontSize={17}
+            fontSize={isCompact ? 14 : 17}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
           />
         </View>
@@ -49,6 +50,7 @@ export function TravellerPanel({ phrase, languageCode, reply }) {
 
 const styles = StyleSheet.create({
   container: { maxHeight: '35%', marginHorizontal: spacing.lg, marginVertical: spacing.xs },
+  compact: { maxHeight: '25%' },
   surface: { flexGrow: 0, borderRadius: radii.panel, backgroundColor: colors.panel },
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   // A change of height would move a turned card, and a double tap would select the next reply.
