@@ -72,7 +72,7 @@ test('diet question', async ({ app, captureScreen, page }) => {
   await captureScreen('cards-no-restrictions');
   await openOwnProfile(app);
   await captureScreen('allergy-editor-no-restrictions');
-  await app.pressButton(app.t('allergy.delete'));
+  await app.pressButton(app.t('dietProfiles.delete'));
   await captureScreen('allergy-delete-dialog');
   await app.pressButton(app.t('common.confirmDelete'));
   await scrollToText(page, app.t('allergy.createCard'));

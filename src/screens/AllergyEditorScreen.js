@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RestrictionFields } from '../components/allergy/RestrictionFields';
@@ -8,39 +7,24 @@ import { TextField } from '../components/forms/TextField';
 import { listPersonTypes } from '../domain/allergy/listPersonTypes';
 import { hasJapaneseScript } from '../domain/cards/readability';
 import {
+  convertToFormValues,
   dietProfileFormSchema,
-  getDietProfileFormValues,
+  prefillDietProfile,
 } from '../domain/schemas/dietProfileFormSchema';
-import { useEditorForm } from '../hooks/useEditorForm';
-import { useActiveTrip, useTripStore } from '../hooks/useStores';
+import { useRowEditor } from '../hooks/useRowEditor';
 
-export function AllergyEditorScreen({ route }) {
-  const { rowId, initialValues } = route.params;
+export function AllergyEditorScreen() {
   const { t } = useTranslation();
-  const saveRow = useTripStore((state) => state.saveRow);
-  const deleteRow = useTripStore((state) => state.deleteRow);
-  // The profiles at opening, so that a save does not change the options while the screen closes.
-  const [profiles] = useState(useActiveTrip().dietProfiles);
-  const savedProfile = profiles.find((profile) => profile.id === rowId);
-  const personTypes = listPersonTypes(profiles, savedProfile);
-  const form = useEditorForm(dietProfileFormSchema, {
-    ...getDietProfileFormValues(savedProfile, personTypes[0]),
-    ...initialValues,
-  });
+  const { trip, savedRow, editorProps } = useRowEditor(
+    'dietProfiles',
+    dietProfileFormSchema,
+    prefillDietProfile,
+    convertToFormValues,
+  );
+  const personTypes = listPersonTypes(trip.dietProfiles, savedRow);
 
   return (
-    <EditorScreen
-      title={t('allergy.title')}
-      form={form}
-      onSave={(profile) => saveRow('dietProfiles', rowId, profile)}
-      deletion={
-        savedProfile && {
-          label: t('allergy.delete'),
-          title: t('allergy.deleteTitle'),
-          onDelete: () => deleteRow('dietProfiles', rowId),
-        }
-      }
-    >
+    <EditorScreen {...editorProps}>
       <ChipField
         name="personType"
         label={t('allergy.personType')}

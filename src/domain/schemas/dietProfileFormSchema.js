@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { listPersonTypes } from '../allergy/listPersonTypes';
 import { hasRestriction } from '../allergy/severity';
 import { dietProfileSchema, EMPTY_DIET_PROFILE } from './dietProfileSchema';
 
@@ -18,13 +19,21 @@ export const dietProfileFormSchema = v.pipe(
   v.transform(convertToProfile),
 );
 
-/** Returns the editor's values for `savedProfile`, or for a new profile of `personType`. */
-export function getDietProfileFormValues(savedProfile, personType) {
-  const profile = savedProfile ?? { ...EMPTY_DIET_PROFILE, personType };
+export function convertToFormValues(profile) {
   return {
     ...profile,
     personName: profile.personName ?? '',
     freeText: profile.freeText ?? '',
-    hasNoRestrictions: Boolean(savedProfile) && !hasRestriction(savedProfile),
+    hasNoRestrictions: !hasRestriction(profile),
+  };
+}
+
+/** Returns the editor's values for a new profile of `trip`. */
+export function prefillDietProfile(trip, initialValues) {
+  return {
+    ...convertToFormValues(EMPTY_DIET_PROFILE),
+    personType: listPersonTypes(trip.dietProfiles)[0],
+    hasNoRestrictions: false,
+    ...initialValues,
   };
 }
