@@ -24,6 +24,8 @@ test('import on a new phone', async ({ app, page, captureScreen }) => {
   await chooseBackupFile(app, page, createFile(text));
   await captureScreen('import-preview');
   await app.pressButton(app.t('importPreview.confirm'));
+  await page.getByText(app.t('importPreview.done')).waitFor();
+  await app.openPreview();
   await openBackupScreen(app);
   await captureScreen('backup');
   const otherRateText = buildBackupText({

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { countTripRows } from '../../domain/backup/backupSchema';
 import { useFormatTimestamp } from '../../hooks/useFormatTimestamp';
 import { colors, radii, spacing } from '../../styles/tokens';
+import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
@@ -30,13 +31,18 @@ function VersionOption({ label, type, record, otherRecord, isSelected, onPress }
         />
       }
       title={label}
-      subtitle={`${summary}\n${updateTime}`}
-      trailing={
-        record.updatedAt > otherRecord.updatedAt && <Tag label={t('importPreview.newer')} />
-      }
+      subtitle={updateTime}
+      trailing={null}
       onPress={onPress}
       style={[styles.option, isSelected && styles.selectedOption]}
-    />
+    >
+      <View style={styles.summary}>
+        <AppText variant="caption" color={colors.supportingText}>
+          {summary}
+        </AppText>
+        {record.updatedAt > otherRecord.updatedAt && <Tag label={t('importPreview.newer')} />}
+      </View>
+    </ListRow>
   );
 }
 
@@ -80,5 +86,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.input,
     backgroundColor: colors.bar,
   },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   selectedOption: { borderColor: colors.accent },
 });

@@ -41,7 +41,7 @@ export const FIELD_LABEL_KEYS = {
   lng: 'backup.fields.lng',
   checkIn: 'stays.checkIn',
   checkOut: 'stays.checkOut',
-  guestName: 'cards.fields.guestName',
+  guestName: 'stays.guestName',
   bookingRef: 'stays.bookingRef',
   channel: 'stays.channel',
   channelNote: 'channels.direct.noteLabel',

@@ -10,8 +10,8 @@ import { ListRow } from '../common/ListRow';
 
 const CARD_SECTION_ICONS = {
   cards: 'albums',
-  helpCards: 'hand-left',
   allergyCards: 'restaurant',
+  helpCards: 'hand-left',
   walletCards: 'cut',
 };
 

@@ -1,6 +1,8 @@
+import { getCountry } from '../../data/countries';
 import { getInterfaceName } from '../../data/getInterfaceName';
 import { getLanguage } from '../../data/languages';
 import { html } from '../../utils/html';
+import { describeDietProfile } from '../allergy/describeDietProfile';
 import { renderCardBlock } from './renderCardBlock';
 
 /** A card with a hero line and no alert shares its row with another. Other cards take a whole row. */
@@ -9,18 +11,28 @@ function isWideCard(card) {
   return blockTypes.includes('alert') || !blockTypes.includes('hero');
 }
 
-function getCardTitle({ type, ref }, t) {
-  return t(type === 'help' ? `helpCards.topics.${ref.topic}` : `cards.kinds.${ref.kind}`);
+// Neighbouring cards may differ only in their person, or in their country's emergency number.
+function renderCardHeader({ type, ref, row, countryCode, languageCode }, i18n) {
+  const { t, language } = i18n;
+  const details = [
+    row?.personType && describeDietProfile(row, i18n).title,
+    type === 'help' && getInterfaceName(getCountry(countryCode), language),
+    getInterfaceName(getLanguage(languageCode), language),
+  ];
+
+  return html`
+    <header class="card-header">
+      <h3>${t(type === 'help' ? `helpCards.topics.${ref.topic}` : `cards.kinds.${ref.kind}`)}</h3>
+      <p>${details.filter(Boolean).join(t('common.separator'))}</p>
+    </header>
+  `;
 }
 
-function renderCard(card, { t, language }) {
+function renderCard(card, i18n) {
   return html`
     <article class="card ${card.type}">
-      <header class="card-header">
-        <h3>${getCardTitle(card, t)}</h3>
-        <p>${getInterfaceName(getLanguage(card.languageCode), language)}</p>
-      </header>
-      <div class="card-body">${card.blocks.map((block) => renderCardBlock(block, t))}</div>
+      ${renderCardHeader(card, i18n)}
+      <div class="card-body">${card.blocks.map((block) => renderCardBlock(block, i18n.t))}</div>
     </article>
   `;
 }

@@ -46,8 +46,8 @@ export function renderPrintout(paperCopy, today, i18n) {
     emergency: countryCodes.map((countryCode) => renderEmergencyContacts(countryCode, i18n)),
     booklet: renderBookletRows(booklet, trip, i18n),
     cards: renderCardRows(cards, i18n),
-    helpCards: renderCardRows(helpCards, i18n),
     allergyCards: renderCardRows(allergyCards, i18n),
+    helpCards: renderCardRows(helpCards, i18n),
     walletCards: walletCards.map((walletCard) => renderWalletCard(walletCard, i18n)),
   };
   const sections = Object.entries(rowsBySection).map(([name, rows]) =>

@@ -102,6 +102,16 @@ describe('renderPrintout', () => {
     expect(renderTrip(shanghaiTrip)).toMatch(/<h3>中国<\/h3>.*120<\/p>.*<h3>香港<\/h3>.*999<\/p>/s);
   });
 
+  it('names the country of help cards that share a language', () => {
+    const trip = buildTrip({ stays: [buildStay({ countryCode: 'BE' })] });
+
+    expect(renderTrip(trip)).toMatch(/フランス・フランス語.*ベルギー・フランス語/s);
+  });
+
+  it('names the person of an allergic reaction card', () => {
+    expect(renderTrip(bangkokTrip)).toContain('子ども（Haru）・タイ・タイ語');
+  });
+
   it('tags a number that has a single source', () => {
     expect(renderTrip(parisTrip)).toContain('未確認</span> +33 3 88 52 85 00');
   });

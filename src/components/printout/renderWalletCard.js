@@ -5,6 +5,16 @@ import { html } from '../../utils/html';
 import { renderCardBlock } from './renderCardBlock';
 import { renderText } from './renderText';
 
+// A side with up to this many blocks and characters has room for larger type.
+const SHORT_CARD_LIMITS = { blockCount: 5, characterCount: 220 };
+
+function isShortCard({ blocks }) {
+  const text = blocks.flatMap((block) => block.lines.map((line) => line.text)).join('');
+  return (
+    blocks.length <= SHORT_CARD_LIMITS.blockCount && text.length <= SHORT_CARD_LIMITS.characterCount
+  );
+}
+
 // Once the card is cut out, this Japanese line is how the traveller tells it from the others.
 function renderSummary({ languageCode, row: profile }) {
   const names = listRestrictionNames(profile, (food) => getFoodName(food, 'ja'));
@@ -20,7 +30,7 @@ export function renderWalletCard({ front, back }, { t }) {
 
   return html`
     <div class="unbroken">
-      <article class="wallet-card">
+      <article class="wallet-card ${[front, back].every(isShortCard) && 'short'}">
         <div class="wallet-side"><div>${renderBlocks(front)}</div></div>
         <div class="wallet-side">
           <div>${renderBlocks(back)}</div>
