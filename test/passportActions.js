@@ -5,11 +5,17 @@ import { createPassportFixture } from './createPassportFixture';
 import { renderApp } from './renderApp';
 import { openTab } from './userActions';
 
-const SETTLE_DURATION_MS = 150;
+// Counting turns, unlike one long delay, also lets slow renders finish on a busy machine.
+const EVENT_LOOP_TURN_COUNT = 20;
+const TURN_DURATION_MS = 5;
 
 // WebCrypto resolves from a thread pool, so its result can arrive between two async act scopes.
 // waitFor permits updates at any moment.
-const waitForCipher = () => waitFor(() => delay(SETTLE_DURATION_MS));
+async function waitForCipher() {
+  await waitFor(async () => {
+    for (let turn = 0; turn < EVENT_LOOP_TURN_COUNT; turn += 1) await delay(TURN_DURATION_MS);
+  });
+}
 
 /** Presses a button whose action encrypts or decrypts. */
 export async function pressCipherButton(name) {
@@ -25,7 +31,7 @@ export async function setAppState(services, state) {
 
 export async function openPassport() {
   await openTab('Tools');
-  await pressCipherButton('Passport copy');
+  await pressCipherButton(/Passport copy/);
 }
 
 /** Renders the App over `createPassportFixture(options)` and opens Passport from Tools. */

@@ -16,7 +16,7 @@ const test = captureTest.extend({
       async openPassport(parameters) {
         await app.openPreview(parameters);
         await app.openTab('Tools');
-        await pressKey('tools.passport');
+        await app.pressButton(app.t('tools.passport'));
       },
 
       async fillEditor(changes) {

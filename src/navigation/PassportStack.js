@@ -8,7 +8,7 @@ import { PassportCardScreen } from '../screens/PassportCardScreen';
 import { PassportEditorScreen } from '../screens/PassportEditorScreen';
 import { PassportImageScreen } from '../screens/PassportImageScreen';
 import { PassportScreen } from '../screens/PassportScreen';
-import { useStackScreenOptions } from './useStackScreenOptions';
+import { SHOW_MODE_OPTIONS, useStackScreenOptions } from './useStackScreenOptions';
 
 const Stack = createStackNavigator();
 const FULL_SCREEN_ROUTE_NAMES = ['PassportCard', 'PassportImage'];
@@ -32,7 +32,7 @@ function UnlockedStack({ navigation }) {
     <Stack.Navigator layout={(props) => <StackLayout {...props} />} screenOptions={screenOptions}>
       <Stack.Screen name="PassportOverview" component={PassportScreen} />
       <Stack.Screen name="PassportEditor" component={PassportEditorScreen} />
-      <Stack.Group screenOptions={{ animation: 'none', gestureEnabled: false }}>
+      <Stack.Group screenOptions={SHOW_MODE_OPTIONS}>
         <Stack.Screen name="PassportCard" component={PassportCardScreen} />
         <Stack.Screen name="PassportImage" component={PassportImageScreen} />
       </Stack.Group>

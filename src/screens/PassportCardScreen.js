@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CardView } from '../components/cards/CardView';
 import { ShowModeControl } from '../components/cards/ShowModeControl';
-import { ShowModeFrame } from '../components/cards/ShowModeFrame';
+import { PassportShowFrame } from '../components/passport/PassportShowFrame';
 import { buildPassportCard } from '../domain/passport/buildPassportCard';
 import { usePassport } from '../hooks/usePassportStores';
 import { useShowModeLayout } from '../hooks/useShowModeLayout';
@@ -15,16 +15,8 @@ export function PassportCardScreen({ navigation }) {
   const [isTurned, setIsTurned] = useState(false);
 
   return (
-    <ShowModeFrame
+    <PassportShowFrame
       isLandscape={isLandscape}
-      navigationControls={
-        <ShowModeControl
-          isIconOnly
-          icon="close"
-          label={t('common.close')}
-          onPress={() => navigation.goBack()}
-        />
-      }
       displayControls={
         <>
           {Boolean(imageUri) && (
@@ -46,6 +38,6 @@ export function PassportCardScreen({ navigation }) {
       }
     >
       <CardView card={buildPassportCard(fields)} heroArea={heroArea} isTurned={isTurned} />
-    </ShowModeFrame>
+    </PassportShowFrame>
   );
 }

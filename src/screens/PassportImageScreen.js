@@ -4,31 +4,23 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
 import { ShowModeControl } from '../components/cards/ShowModeControl';
-import { ShowModeFrame } from '../components/cards/ShowModeFrame';
 import { PassportImage } from '../components/passport/PassportImage';
+import { PassportShowFrame } from '../components/passport/PassportShowFrame';
 import { usePassport } from '../hooks/usePassportStores';
 import { useShowModeLayout } from '../hooks/useShowModeLayout';
 import { useZoomGesture } from '../hooks/useZoomGesture';
 
 const ZOOM_FACTOR = 2;
 
-export function PassportImageScreen({ navigation }) {
+export function PassportImageScreen() {
   const { t } = useTranslation();
   const { imageUri } = usePassport();
   const { isLandscape, areControlsIconOnly } = useShowModeLayout();
   const { gesture, contentStyle, onLayout, zoomBy } = useZoomGesture();
 
   return (
-    <ShowModeFrame
+    <PassportShowFrame
       isLandscape={isLandscape}
-      navigationControls={
-        <ShowModeControl
-          isIconOnly
-          icon="close"
-          label={t('common.close')}
-          onPress={() => navigation.goBack()}
-        />
-      }
       displayControls={
         <>
           <ShowModeControl
@@ -53,7 +45,7 @@ export function PassportImageScreen({ navigation }) {
           </Animated.View>
         </View>
       </GestureDetector>
-    </ShowModeFrame>
+    </PassportShowFrame>
   );
 }
 

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { parisTrip } from '../../dev/fixtures/sampleTrips';
 import { SPECIMEN_FIELDS } from '../../dev/fixtures/specimenPassport';
 import { openSavedPassport, pressCipherButton, setAppState } from '../passportActions';
+import { renderApp } from '../renderApp';
 import { enterText, pressButton } from '../userActions';
 
 const openLockedPassport = (options) =>
@@ -38,6 +40,20 @@ describe.each(['cancel', 'failure'])(
     });
   },
 );
+
+it('returns to the lost-passport guide when authentication is cancelled there', async () => {
+  await renderApp({
+    settings: { passportLock: true },
+    authentication: 'cancel',
+    trips: [parisTrip],
+  });
+  await pressButton('SOS');
+  await pressButton(/lost.*passport/i);
+
+  await pressCipherButton('Open passport copy');
+
+  expect(await screen.findByRole('heading', { name: 'Lost passport' })).toBeOnTheScreen();
+});
 
 it('draws no data while the prompt is open', async () => {
   await openLockedPassport({ authentication: 'unanswered' });
@@ -77,7 +93,7 @@ describe('an unlocked passport', () => {
     const services = await unlockPassport();
 
     await pressButton('Back');
-    await pressCipherButton('Passport copy');
+    await pressCipherButton(/Passport copy/);
     await findNumber();
 
     expect(services.authenticator.prompts).toHaveLength(2);
@@ -151,7 +167,7 @@ describe('an edit that the lock interrupts', () => {
     await leaveAndResumeApp(services);
     services.authenticator.setAuthentication('success');
 
-    await pressCipherButton('Passport copy');
+    await pressCipherButton(/Passport copy/);
 
     expect(await screen.findByDisplayValue('YAMADA')).toBeOnTheScreen();
   });
@@ -202,7 +218,7 @@ describe('a phone whose passcode was removed', () => {
   it('shows the empty state after the user deletes the copy', async () => {
     await openLockedPassport({ authentication: 'noPasscode' });
 
-    await pressButton('Delete and turn off the lock');
+    await pressButton('Remove copy and lock');
     await pressCipherButton('Delete');
 
     expect(await screen.findByRole('button', { name: 'Enter details' })).toBeOnTheScreen();

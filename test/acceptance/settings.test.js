@@ -61,7 +61,7 @@ describe('speech rate', () => {
   it("plays the sample at the chosen rate in the destination's language", async () => {
     const { services } = await openSettings({ trips: [parisTrip] });
 
-    await selectRadio('0.75×');
+    await selectRadio('0.75');
     await pressButton('Play a sample');
 
     expect(services.speech.utterances).toMatchObject([{ rate: 0.75, language: 'fr-FR' }]);

@@ -1,15 +1,15 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Defs, Ellipse, G, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 import { cardColors, colors, getOutline, radii, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
-const ILLUSTRATION_SIZE = 220;
+const ILLUSTRATION_HEIGHT_FRACTION = 0.26;
 
-function BookletIllustration() {
+function BookletIllustration({ size }) {
   return (
-    <Svg width={ILLUSTRATION_SIZE} height={ILLUSTRATION_SIZE} viewBox="-110 -110 220 220">
+    <Svg width={size} height={size} viewBox="-110 -110 220 220">
       <Defs>
         <RadialGradient id="passportGlow">
           <Stop offset="0.3" stopColor={colors.accent} stopOpacity={0.28} />
@@ -48,12 +48,14 @@ function BookletIllustration() {
 
 /** A drawn passport with a `badgeIcon`, above a title and a message. */
 export function PassportHero({ badgeIcon, title, message }) {
+  const size = useWindowDimensions().height * ILLUSTRATION_HEIGHT_FRACTION;
+
   return (
     <View style={styles.container}>
       <View aria-hidden>
-        <BookletIllustration />
-        <View style={styles.badge}>
-          <Icon name={badgeIcon} size={24} color={colors.onAccent} />
+        <BookletIllustration size={size} />
+        <View style={[styles.badge, { width: size / 4, height: size / 4 }]}>
+          <Icon name={badgeIcon} size={size / 9} color={colors.onAccent} />
         </View>
       </View>
       <AppText role="heading" variant="header" align="center">
@@ -73,13 +75,14 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.sm,
-    paddingBottom: spacing.xxl,
+    paddingBottom: spacing.sm,
   },
   badge: {
     position: 'absolute',
-    right: spacing.xxl,
-    bottom: spacing.xl,
-    padding: spacing.md,
+    right: '11%',
+    bottom: '9%',
+    alignItems: 'center',
+    justifyContent: 'center',
     borderWidth: 4,
     borderColor: colors.screen,
     borderRadius: radii.pill,

@@ -29,7 +29,7 @@ function Rosette() {
             ry={38}
             fill="none"
             stroke={cardColors.divider}
-            strokeWidth={0.7}
+            strokeWidth={0.5}
             transform={`rotate(${angle})`}
           />
         ))}

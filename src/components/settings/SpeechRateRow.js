@@ -7,14 +7,13 @@ import { useCurrentCountryCode } from '../../hooks/useCurrentCountryCode';
 import { useGuardedAction } from '../../hooks/useGuardedAction';
 import { useIsSpeaking, useSpeech } from '../../hooks/useSpeech';
 import { usePreferenceStore } from '../../hooks/useStores';
-import { spacing } from '../../styles/tokens';
+import { sizes, spacing } from '../../styles/tokens';
 import { Button } from '../common/Button';
 import { Chip } from '../common/Chip';
 import { ListRow } from '../common/ListRow';
 import { MissingVoiceHint } from '../speech/MissingVoiceHint';
 
 const SPEECH_RATES = [0.5, 0.75, 1, 1.25, 1.5];
-const RATE_MIN_WIDTH = 47;
 const SAMPLE_UTTERANCE_ID = 'speechRateSample';
 
 /** Sets the speech rate, and plays a sample in the language of today's country. */
@@ -41,9 +40,9 @@ export function SpeechRateRow() {
           {SPEECH_RATES.map((rate) => (
             <Chip
               key={rate}
-              label={`${rate}×`}
+              label={String(rate)}
               isSelected={rate === selectedRate}
-              style={[styles.rate, { minWidth: RATE_MIN_WIDTH * fontScale }]}
+              style={[styles.rate, { minWidth: sizes.touchTarget * fontScale }]}
               onPress={() => runAction(() => saveSetting('speechRate', rate))}
             />
           ))}
@@ -65,5 +64,5 @@ export function SpeechRateRow() {
 const styles = StyleSheet.create({
   controls: { gap: spacing.md, paddingBottom: spacing.lg },
   rates: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  rate: { flexGrow: 1, paddingHorizontal: 0 },
+  rate: { flexGrow: 1, paddingHorizontal: spacing.xs },
 });
