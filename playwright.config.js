@@ -30,6 +30,7 @@ module.exports = defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.js' },
+    { name: 'benchmark', testDir: 'e2e', testMatch: '*.benchmark.js', timeout: 900_000 },
     ...SCREENSHOT_VARIANTS.map(({ name, ...use }) => ({
       name: `screenshots-${name}`,
       testDir: 'e2e/screenshots',
