@@ -2,7 +2,6 @@ import { registerRootComponent } from 'expo';
 
 import { App } from '../App';
 import { createDevServices } from './createDevServices';
-import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
 import { detachInactiveScreens } from './preview/detachInactiveScreens';
 import { PreviewShell } from './preview/PreviewShell';
 
@@ -14,9 +13,6 @@ if (isDesktopWindow) {
   registerRootComponent(() => <PreviewShell initialOptions={options} />);
 } else {
   detachInactiveScreens();
-  const services = {
-    ...createDevServices({ speechDurationMs: 2500, ...options }),
-    DateTimePicker: FakeDateTimePicker,
-  };
+  const services = createDevServices(options);
   registerRootComponent(() => <App services={services} />);
 }

@@ -1,24 +1,35 @@
 import { createFakeAppState } from './createFakeAppState';
+import { createFakeAuthenticator } from './createFakeAuthenticator';
+import { createFakeCipher } from './createFakeCipher';
+import { createFakeClipboard } from './createFakeClipboard';
 import { createFakeClock } from './createFakeClock';
-import { createTripsFakes } from './groups/tripsFakes';
-import { createCardsFakes } from './groups/cardsFakes';
-import { createPhrasesFakes } from './groups/phrasesFakes';
-import { createToolsFakes } from './groups/toolsFakes';
-import { createPassportFakes } from './groups/passportFakes';
-import { createTransferFakes } from './groups/transferFakes';
+import { createFakeDialer } from './createFakeDialer';
+import { createFakeFileSharing } from './createFakeFileSharing';
+import { createFakeFileStore } from './createFakeFileStore';
+import { createFakeGeocoder } from './createFakeGeocoder';
+import { createFakeImagePicker } from './createFakeImagePicker';
+import { createFakePrinter } from './createFakePrinter';
+import { createFakeScreenController } from './createFakeScreenController';
+import { createFakeSpeech } from './createFakeSpeech';
 
 /** Creates the fakes that run without React. `options` has the preview's URL parameters. */
 export function createFakeServices(options = {}) {
   return {
     appState: createFakeAppState(),
+    authenticator: createFakeAuthenticator(options),
+    cipher: createFakeCipher(options),
+    clipboard: createFakeClipboard(options),
     clock: createFakeClock(options),
     createId: () => crypto.randomUUID(),
+    dialer: createFakeDialer(options),
+    fileSharing: createFakeFileSharing(),
+    fileStore: createFakeFileStore(options),
+    geocoder: createFakeGeocoder(options),
+    imagePicker: createFakeImagePicker(options),
     locale: { getLanguageCode: () => options.locale ?? 'ja' },
-    ...createTripsFakes(options),
-    ...createCardsFakes(options),
-    ...createPhrasesFakes(options),
-    ...createToolsFakes(options),
-    ...createPassportFakes(options),
-    ...createTransferFakes(options),
+    openSystemSettings: async () => {},
+    printer: createFakePrinter(),
+    screenController: createFakeScreenController(),
+    speech: createFakeSpeech(options),
   };
 }

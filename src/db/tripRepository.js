@@ -3,7 +3,7 @@ import { MAX_TRIP_ROWS } from '../config/limits';
 import { UserFacingError } from '../utils/UserFacingError';
 import { CHILD_COLLECTIONS, decodeRow, insertRecords, updateRecord } from './tripTables';
 
-export async function listRows(connection, tripId, collection) {
+async function listRows(connection, tripId, collection) {
   const rows = await connection.getAllAsync(
     `SELECT * FROM ${collection} WHERE tripId = ? ORDER BY sortIndex`,
     [tripId],

@@ -8,14 +8,14 @@ import { parseBackup } from '../domain/backup/backupFile';
 import { InvalidBackupError } from '../domain/backup/InvalidBackupError';
 import { UserFacingError } from '../utils/UserFacingError';
 import { usePendingAction } from './usePendingAction';
-import { useNamedStore } from './useStores';
+import { useBackupStore } from './useStores';
 
 /** `refusal` is the `{ actionName, error }` of an export or import that failed for a known cause. */
 export function useBackupActions() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { fileSharing } = useServices();
-  const { createBackupFile, previewImport } = useNamedStore('backupStore', (state) => state);
+  const { createBackupFile, previewImport } = useBackupStore((state) => state);
   const { pendingActionName, runNamedAction } = usePendingAction();
   const [refusal, setRefusal] = useState(null);
 

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { USER_DATA_CACHE_DIRECTORIES } from '../config/directories';
 import { useServices } from '../context/ServicesContext';
 import { createTaskQueue } from '../utils/createTaskQueue';
-import { usePassportStore } from './usePassportStores';
-import { useSnackbarStore } from './useStores';
+import { usePassportStore, useSnackbarStore } from './useStores';
 
 /** Keeps the user's data out of system backups and caches. None of the tasks decrypts anything. */
 export function useLaunchTasks() {

@@ -3,7 +3,7 @@ import { useContext, useEffect } from 'react';
 import { StoreContext } from '../context/StoreContext';
 import { NEW_PASSPORT_FIELDS, passportSchema } from '../domain/schemas/passportSchema';
 import { useEditorForm } from './useEditorForm';
-import { usePassport } from './usePassportStores';
+import { usePassport } from './useStores';
 
 /** Creates the passport form. Locking unmounts it, so the store keeps its values as a draft. */
 export function usePassportForm() {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../context/ServicesContext';
 import { useGuardedAction } from './useGuardedAction';
-import { usePassportLockStore, usePassportStore } from './usePassportStores';
+import { usePassportLockStore, usePassportStore } from './useStores';
 
 /**
  * Returns `pickImage(source)` and its state. The image is saved at once and outside any form, so

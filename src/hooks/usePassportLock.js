@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../context/ServicesContext';
 import { useAuthenticationLabels } from './useAuthenticationLabels';
-import { usePassportLockStore } from './usePassportStores';
-import { useSnackbarStore } from './useStores';
+import { usePassportLockStore, useSnackbarStore } from './useStores';
 
 /**
  * Unlocks the passport and blocks screen capture while the calling route has the focus, and closes

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../context/ServicesContext';
 import { StoreContext } from '../context/StoreContext';
 import { chooseVoice } from '../domain/speech/chooseVoice';
-import { useNamedStore, usePreferenceStore, useSnackbarStore } from './useStores';
+import { useSpeechStore, usePreferenceStore, useSnackbarStore } from './useStores';
 
 /** Tests whether `utteranceId` is playing. Call it in the button, so that nothing else re-renders. */
 export function useIsSpeaking(utteranceId) {
-  return useNamedStore('speechStore', (state) => state.utterance?.id === utteranceId);
+  return useSpeechStore((state) => state.utterance?.id === utteranceId);
 }
 
 /**
@@ -23,8 +23,7 @@ export function useSpeech(languageCode, countryCode) {
   const { speechStore } = useContext(StoreContext);
   const rate = usePreferenceStore((state) => state.settings.speechRate);
   const showSnackbar = useSnackbarStore((state) => state.showSnackbar);
-  const isVoiceMissing = useNamedStore(
-    'speechStore',
+  const isVoiceMissing = useSpeechStore(
     ({ voices }) => voices !== null && !chooseVoice(voices, languageCode),
   );
 

@@ -3,20 +3,14 @@ import { useContext, useEffect } from 'react';
 
 import { PassportGate } from '../components/passport/PassportGate';
 import { StoreContext } from '../context/StoreContext';
-import { useShowModeDisplay } from '../hooks/useShowModeDisplay';
 import { PassportCardScreen } from '../screens/PassportCardScreen';
 import { PassportEditorScreen } from '../screens/PassportEditorScreen';
 import { PassportImageScreen } from '../screens/PassportImageScreen';
 import { PassportScreen } from '../screens/PassportScreen';
+import { renderStackLayout } from './renderStackLayout';
 import { SHOW_MODE_OPTIONS, useStackScreenOptions } from './useStackScreenOptions';
 
 const Stack = createStackNavigator();
-const FULL_SCREEN_ROUTE_NAMES = ['PassportCard', 'PassportImage'];
-
-function StackLayout({ state, children }) {
-  useShowModeDisplay(FULL_SCREEN_ROUTE_NAMES.includes(state.routes[state.index].name));
-  return children;
-}
 
 function UnlockedStack({ navigation }) {
   const screenOptions = useStackScreenOptions();
@@ -29,7 +23,7 @@ function UnlockedStack({ navigation }) {
   }, [navigation, passportStore]);
 
   return (
-    <Stack.Navigator layout={(props) => <StackLayout {...props} />} screenOptions={screenOptions}>
+    <Stack.Navigator layout={renderStackLayout} screenOptions={screenOptions}>
       <Stack.Screen name="PassportOverview" component={PassportScreen} />
       <Stack.Screen name="PassportEditor" component={PassportEditorScreen} />
       <Stack.Group screenOptions={SHOW_MODE_OPTIONS}>

@@ -13,14 +13,14 @@ import { ScreenHeader } from '../components/common/ScreenHeader';
 import { countChanges, shouldImportItem } from '../domain/backup/importPlan';
 import { useFormatTimestamp } from '../hooks/useFormatTimestamp';
 import { usePendingAction } from '../hooks/usePendingAction';
-import { useNamedStore } from '../hooks/useStores';
+import { useBackupStore } from '../hooks/useStores';
 import { spacing } from '../styles/tokens';
 
 export function ImportPreviewScreen({ navigation, route }) {
   const { fileName, backup, plan } = route.params;
   const { t } = useTranslation();
   const formatTimestamp = useFormatTimestamp();
-  const importBackup = useNamedStore('backupStore', (state) => state.importBackup);
+  const importBackup = useBackupStore((state) => state.importBackup);
   const { pendingActionName, runNamedAction } = usePendingAction();
   const [choices, setChoices] = useState({});
   const { addedCount, replacedCount } = useMemo(() => countChanges(plan, choices), [plan, choices]);

@@ -5,7 +5,7 @@ import { CardView } from '../components/cards/CardView';
 import { ShowModeControl } from '../components/cards/ShowModeControl';
 import { PassportShowFrame } from '../components/passport/PassportShowFrame';
 import { buildPassportCard } from '../domain/passport/buildPassportCard';
-import { usePassport } from '../hooks/usePassportStores';
+import { usePassport } from '../hooks/useStores';
 import { useShowModeLayout } from '../hooks/useShowModeLayout';
 
 export function PassportCardScreen({ navigation }) {

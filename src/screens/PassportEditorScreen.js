@@ -9,8 +9,7 @@ import labels from '../data/passportLabels.json';
 import { hasJapaneseScript } from '../domain/cards/readability';
 import { useExpiryWarning } from '../hooks/useExpiryWarning';
 import { usePassportForm } from '../hooks/usePassportForm';
-import { usePassportStore } from '../hooks/usePassportStores';
-import { useToday } from '../hooks/useStores';
+import { usePassportStore, useToday } from '../hooks/useStores';
 
 const SUGGESTED_BIRTH_DATE = '1980-01-01';
 // These ask the keyboard's dictionary and the system's autofill not to keep what is typed.

@@ -6,7 +6,7 @@ import Animated from 'react-native-reanimated';
 import { ShowModeControl } from '../components/cards/ShowModeControl';
 import { PassportImage } from '../components/passport/PassportImage';
 import { PassportShowFrame } from '../components/passport/PassportShowFrame';
-import { usePassport } from '../hooks/usePassportStores';
+import { usePassport } from '../hooks/useStores';
 import { useShowModeLayout } from '../hooks/useShowModeLayout';
 import { useZoomGesture } from '../hooks/useZoomGesture';
 

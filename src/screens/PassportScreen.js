@@ -11,7 +11,7 @@ import { PassportLockSwitch } from '../components/passport/PassportLockSwitch';
 import { PassportPage } from '../components/passport/PassportPage';
 import { useExpiryWarning } from '../hooks/useExpiryWarning';
 import { useGuardedAction } from '../hooks/useGuardedAction';
-import { usePassport, usePassportStore } from '../hooks/usePassportStores';
+import { usePassport, usePassportStore } from '../hooks/useStores';
 
 export function PassportScreen({ navigation }) {
   const { t } = useTranslation();

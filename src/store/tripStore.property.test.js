@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildPlace } from '../../dev/fixtures/factories';
 import { bangkokTrip, parisTrip, shanghaiTrip } from '../../dev/fixtures/sampleTrips';

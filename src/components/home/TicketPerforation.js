@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { colors, getOutline, spacing } from '../../styles/tokens';
-import { DashedLine } from './DashedLine';
+import { DashedLine } from '../common/DashedLine';
 
 const NOTCH_RADIUS = 11;
 

@@ -7,7 +7,7 @@ import { formatDateWithWeekday } from '../../utils/formatDates';
 import { AppText } from '../common/AppText';
 import { Flag } from '../common/Flag';
 import { Icon } from '../common/Icon';
-import { DashedLine } from './DashedLine';
+import { DashedLine } from '../common/DashedLine';
 
 function RouteEnd({ airportCode, countryCode }) {
   if (!airportCode) return <Flag countryCode={countryCode} size={28} />;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useGuardedAction } from '../../hooks/useGuardedAction';
-import { usePassportLockStore, usePassportStore } from '../../hooks/usePassportStores';
+import { usePassportLockStore, usePassportStore } from '../../hooks/useStores';
 import { colors } from '../../styles/tokens';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';

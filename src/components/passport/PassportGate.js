@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { usePassportLock } from '../../hooks/usePassportLock';
-import { usePassport } from '../../hooks/usePassportStores';
+import { usePassport } from '../../hooks/useStores';
 import { PassportCover } from './PassportCover';
 import { PassportFailure } from './PassportFailure';
 

@@ -5,7 +5,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useGuardedAction } from '../../hooks/useGuardedAction';
 import { usePassportImagePicker } from '../../hooks/usePassportImagePicker';
-import { usePassport, usePassportStore } from '../../hooks/usePassportStores';
+import { usePassport, usePassportStore } from '../../hooks/useStores';
 import { colors, radii, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';

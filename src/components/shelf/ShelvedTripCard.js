@@ -10,7 +10,7 @@ import { Icon } from '../common/Icon';
 import { Panel } from '../common/Panel';
 import { Tag } from '../common/Tag';
 import { Touchable } from '../common/Touchable';
-import { DashedLine } from '../home/DashedLine';
+import { DashedLine } from '../common/DashedLine';
 import { TripSummary } from '../trips/TripSummary';
 
 /** A trip on the shelf. Each of the three callbacks receives `trip`. */

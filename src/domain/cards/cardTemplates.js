@@ -1,7 +1,7 @@
 import { createBundledLines } from './cardModel';
 
 /** Replaces each `{name}` in `template` with `values[name]`. */
-export function fillTemplate(template, values) {
+function fillTemplate(template, values) {
   return template.replace(/\{(\w+)\}/g, (placeholder, name) => values[name]);
 }
 

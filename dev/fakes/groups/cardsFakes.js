@@ -1,5 +1,0 @@
-import { createFakeScreenController } from '../createFakeScreenController';
-
-export function createCardsFakes() {
-  return { screenController: createFakeScreenController() };
-}

@@ -1,5 +1,0 @@
-import { createFakeSpeech } from '../createFakeSpeech';
-
-export function createPhrasesFakes(options) {
-  return { speech: createFakeSpeech(options) };
-}

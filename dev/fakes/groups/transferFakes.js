@@ -1,6 +1,0 @@
-import { createFakeFileSharing } from '../createFakeFileSharing';
-import { createFakePrinter } from '../createFakePrinter';
-
-export function createTransferFakes() {
-  return { fileSharing: createFakeFileSharing(), printer: createFakePrinter() };
-}

@@ -1,5 +1,0 @@
-import { createFakeGeocoder } from '../createFakeGeocoder';
-
-export function createTripsFakes(options) {
-  return { geocoder: createFakeGeocoder(options) };
-}

@@ -1,3 +1,0 @@
-import { buildHelpCard } from '../buildHelpCard';
-
-export const helpCardBuilders = { help: buildHelpCard };

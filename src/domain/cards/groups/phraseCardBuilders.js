@@ -1,3 +1,0 @@
-import { buildPhraseCard } from '../buildPhraseCard';
-
-export const phraseCardBuilders = { phrase: buildPhraseCard };

@@ -1,0 +1,11 @@
+import { useShowModeDisplay } from '../hooks/useShowModeDisplay';
+
+const SHOW_MODE_ROUTE_NAMES = ['ShowMode', 'PassportCard', 'PassportImage'];
+
+// The top route drives the display settings, so an editor opened from a card is portrait again.
+function StackLayout({ state, children }) {
+  useShowModeDisplay(SHOW_MODE_ROUTE_NAMES.includes(state.routes[state.index].name));
+  return children;
+}
+
+export const renderStackLayout = (props) => <StackLayout {...props} />;

@@ -1,3 +1,0 @@
-import { AllergyEditorScreen } from '../../screens/AllergyEditorScreen';
-
-export const allergyRoutes = [{ name: 'AllergyEditor', component: AllergyEditorScreen }];

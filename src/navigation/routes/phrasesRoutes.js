@@ -1,3 +1,0 @@
-import { PhrasesScreen } from '../../screens/PhrasesScreen';
-
-export const phrasesRoutes = [{ name: 'Phrases', component: PhrasesScreen }];

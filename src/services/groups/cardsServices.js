@@ -1,5 +1,0 @@
-import { createScreenController } from '../screenController';
-
-export function createCardsServices() {
-  return { screenController: createScreenController() };
-}

@@ -1,5 +1,0 @@
-import { createSpeech } from '../speech';
-
-export function createPhrasesServices() {
-  return { speech: createSpeech() };
-}

@@ -1,6 +1,0 @@
-import { fileSharing } from '../fileSharing';
-import { printer } from '../printer';
-
-export function createTransferServices() {
-  return { fileSharing, printer };
-}

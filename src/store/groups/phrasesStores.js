@@ -1,5 +1,0 @@
-import { createSpeechStore } from '../speechStore';
-
-export async function createPhrasesStores(database, services) {
-  return { speechStore: createSpeechStore(services) };
-}
