@@ -1,5 +1,6 @@
 import MockNativeMethods from '@react-native/jest-preset/jest/MockNativeMethods';
 import { configure } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock(
@@ -27,5 +28,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // react-native-element-dropdown opens only after it has measured its button.
 MockNativeMethods.measureInWindow.mockImplementation((callback) => callback(0, 0, 320, 52));
+
+// Reanimated warns about a scroll view that has no native tag.
+ScrollView.prototype.getScrollableNode.mockReturnValue(1);
 
 configure({ asyncUtilTimeout: 15_000 });

@@ -1,9 +1,9 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { setTimeout as delay } from 'node:timers/promises';
 
-// React Navigation finishes a transition through a chain of timers, even with animation off. Waiting
-// in as many steps outlasts that chain however late each timer fires.
-const TRANSITION_DELAYS_MS = [1, 1, 1, 17, 33];
+// React Navigation and VirtualizedList finish drawing a screen through a chain of timers, even with
+// animation off. Waiting in as many steps outlasts that chain however late each timer fires.
+const TRANSITION_DELAYS_MS = [1, 1, 1, 17, 51];
 
 export function waitForTransition() {
   return act(async () => {
