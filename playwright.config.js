@@ -13,7 +13,7 @@ const SCREENSHOT_VARIANTS = [
   { name: 'en-390', interfaceLanguage: 'en', viewport: { width: 390, height: 844 } },
   { name: 'en-320', interfaceLanguage: 'en', viewport: { width: 320, height: 568 } },
   { name: 'en-430', interfaceLanguage: 'en', viewport: { width: 430, height: 932 } },
-  { name: 'ja-390-large-text', interfaceLanguage: 'ja', textScale: 2 },
+  { name: 'ja-390-large-text', interfaceLanguage: 'ja', fontScale: 2 },
 ];
 
 module.exports = defineConfig({

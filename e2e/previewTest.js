@@ -2,7 +2,7 @@ import { test as baseTest, expect } from '@playwright/test';
 
 import { createI18n } from '../src/i18n/createI18n';
 
-function createAppDriver(page, interfaceLanguage) {
+function createAppDriver(page, { interfaceLanguage, fontScale }) {
   const { t } = createI18n(interfaceLanguage);
   // The last match is the one in an open dialog or sheet, if there is one.
   const pressByRole = (role, name) => page.getByRole(role, { name }).last().click();
@@ -23,7 +23,7 @@ function createAppDriver(page, interfaceLanguage) {
     /** Loads the preview with the URL `parameters` and waits for its first screen. */
     async openPreview(parameters) {
       await page.goto(
-        `/?${new URLSearchParams({ locale: interfaceLanguage, now: '2027-04-20T03:00Z', ...parameters })}`,
+        `/?${new URLSearchParams({ locale: interfaceLanguage, fontScale, now: '2027-04-20T03:00Z', ...parameters })}`,
       );
       await page.getByRole('heading').first().waitFor({ timeout: 120_000 });
     },
@@ -39,8 +39,9 @@ function createAppDriver(page, interfaceLanguage) {
 /** Provides `app`, and fails a test that logs a console error or requests anything off localhost. */
 export const test = baseTest.extend({
   interfaceLanguage: ['ja', { option: true }],
+  fontScale: ['', { option: true }],
 
-  app: async ({ page, interfaceLanguage }, provideFixture) => {
+  app: async ({ page, interfaceLanguage, fontScale }, provideFixture) => {
     const problems = [];
     page.on('pageerror', (error) => problems.push(error.message));
     page.on('console', (message) => {
@@ -52,7 +53,7 @@ export const test = baseTest.extend({
         problems.push(`request to ${request.url()}`);
     });
 
-    await provideFixture(createAppDriver(page, interfaceLanguage));
+    await provideFixture(createAppDriver(page, { interfaceLanguage, fontScale }));
 
     expect(problems).toEqual([]);
   },

@@ -27,6 +27,7 @@ export const PREVIEW_CONTROLS = [
     defaultLabel: 'Asia/Tokyo',
     values: ['Europe/Paris', 'Asia/Bangkok', 'Asia/Shanghai', 'Pacific/Honolulu'],
   },
+  { name: 'fontScale', label: 'Text size', defaultLabel: '1', values: ['1.3', '2'] },
   { name: 'locale', label: 'Phone language', defaultLabel: 'ja', values: ['en'] },
   {
     name: 'geocoder',

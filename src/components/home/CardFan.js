@@ -11,7 +11,7 @@ const FAN_HEIGHT = 270;
 // The height of everything else on the empty Home, which must fit without scrolling.
 const RESERVED_HEIGHT = 500;
 const MIN_SCALE = 0.45;
-const ILLUSTRATION_TEXT_PROPS = { 'aria-hidden': true, allowFontScaling: false };
+const ILLUSTRATION_TEXT_PROPS = { 'aria-hidden': true, maxFontSizeMultiplier: 1 };
 
 function SampleCard({ icon, title, languageCode, caption, fontSize = 22, style }) {
   return (
