@@ -63,7 +63,7 @@ export function FlightEditorScreen() {
         autoCapitalize="words"
         findWarning={(values, field) => findFlightWarning(values, field, { trip })}
       />
-      <RouteFields destinationCode={trip.destinationCode} />
+      <RouteFields trip={trip} />
       <ScheduleFields trip={trip} flightId={savedRow?.id} />
     </EditorScreen>
   );

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildFlight, buildTrip } from '../../dev/fixtures/factories';
-import { openTripEditor, pickAirport } from '../editorActions';
+import { buildFlight, buildStay, buildTrip } from '../../dev/fixtures/factories';
+import { openPicker, openTripEditor, pickAirport } from '../editorActions';
 import { enterText, pickDateTime, pressButton, selectRadio } from '../userActions';
 
 /** Opens the editor of a new flight, and returns a function that saves and reads that flight. */
@@ -135,6 +135,14 @@ describe('prefills', () => {
       toIata: 'HND',
       departLocal: '2027-05-09T19:20',
     });
+  });
+
+  it("lists the airports of a stay's country before any search", async () => {
+    await openNewFlight({ stays: [buildStay({ countryCode: 'CH' })] });
+
+    await openPicker('From');
+
+    expect(screen.getByRole('button', { name: /^ZRH/ })).toBeOnTheScreen();
   });
 
   it('keeps a picked departure when the direction changes', async () => {

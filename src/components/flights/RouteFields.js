@@ -1,15 +1,18 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { listTripCountryCodes } from '../../domain/trips/tripCountries';
 import { FieldRow } from '../forms/FieldRow';
 import { AirportField } from './AirportField';
 
-/** A flight's two airports. The direction decides at which end Japan's airports come first. */
-export function RouteFields({ destinationCode }) {
+/** A flight's two airports. The direction decides which country's airports each suggests first. */
+export function RouteFields({ trip }) {
   const { t } = useTranslation();
   const direction = useWatch({ name: 'direction' });
+  const visitedCodes = listTripCountryCodes(trip);
+  const foreignCodes = direction === 'return' ? visitedCodes.toReversed() : visitedCodes;
   const listCountryCodes = (isInJapan) =>
-    isInJapan ? ['JP', destinationCode] : [destinationCode, 'JP'];
+    isInJapan ? ['JP', ...foreignCodes] : [...foreignCodes, 'JP'];
 
   return (
     <FieldRow>

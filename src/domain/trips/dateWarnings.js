@@ -1,11 +1,16 @@
-import { countDaysBetween, getDatePart, isValidDate } from '../../utils/calendarDates';
-import { findLastLeg } from './findLastLeg';
-import { findReturnFlight } from './flights';
-import { getFlightEnd } from './journeys';
+import {
+  countDaysBetween,
+  getDatePart,
+  getTimePart,
+  isValidDate,
+  joinDateTime,
+} from '../../utils/calendarDates';
+import { getFlightEnd, listFlights } from './journeys';
 
 // Across the date line, a flight lands from one calendar day before it departs to two days after.
 const MIN_ARRIVAL_DAY_OFFSET = -1;
 const MAX_ARRIVAL_DAY_OFFSET = 2;
+const END_OF_DAY_TIME = '23:59';
 
 export function isDateOutsideTrip(trip, date) {
   return date < trip.startDate || date > trip.endDate;
@@ -23,35 +28,33 @@ export function overlapsAnotherStay(trip, stay) {
   );
 }
 
-/** Returns `dateTime` if its date has been chosen, else null. Its time may still be missing. */
-function keepIfDated(dateTime) {
-  return dateTime && isValidDate(getDatePart(dateTime)) ? dateTime : null;
+/** Returns null until the form's `dateTime` has a date. A missing time becomes the end of the day. */
+function completeDateTime(dateTime) {
+  if (!dateTime || !isValidDate(getDatePart(dateTime))) return null;
+  return joinDateTime(getDatePart(dateTime), getTimePart(dateTime) || END_OF_DAY_TIME);
 }
 
 export function hasUnlikelyArrival({ departLocal, arriveLocal }) {
-  if (!keepIfDated(departLocal) || !keepIfDated(arriveLocal)) return false;
+  if (!completeDateTime(departLocal) || !completeDateTime(arriveLocal)) return false;
   const dayOffset = countDaysBetween(getDatePart(departLocal), getDatePart(arriveLocal));
   return dayOffset < MIN_ARRIVAL_DAY_OFFSET || dayOffset > MAX_ARRIVAL_DAY_OFFSET;
 }
 
 // The trip's dates are the days abroad, so the Japanese end of a journey may lie outside them.
 function listDateTimesAbroad(trip, flight) {
-  const otherLegs = trip.flights.filter(
-    (other) => other.id !== flight.id && other.direction === flight.direction,
-  );
-  const legs = [...otherLegs, flight];
+  if (flight.direction === 'other') return [flight.departLocal, getFlightEnd(flight)];
 
-  if (flight.direction === 'outbound') return [getFlightEnd(findLastLeg(legs))];
-  if (flight.direction === 'return') return [findReturnFlight({ flights: legs }).departLocal];
-  return [flight.departLocal, flight.arriveLocal].filter(Boolean);
+  const flights = [...trip.flights.filter((other) => other.id !== flight.id), flight];
+  const journey = listFlights({ flights }, flight.direction);
+  return [flight.direction === 'outbound' ? getFlightEnd(journey.at(-1)) : journey[0].departLocal];
 }
 
 /** Tests the journey that `flight`, which may be an editor's incomplete values, belongs to. */
 export function isFlightOutsideTrip(trip, flight) {
-  const departLocal = keepIfDated(flight.departLocal);
+  const departLocal = completeDateTime(flight.departLocal);
   if (!departLocal) return false;
 
-  const datedFlight = { ...flight, departLocal, arriveLocal: keepIfDated(flight.arriveLocal) };
+  const datedFlight = { ...flight, departLocal, arriveLocal: completeDateTime(flight.arriveLocal) };
   return listDateTimesAbroad(trip, datedFlight).some((dateTime) =>
     isDateOutsideTrip(trip, getDatePart(dateTime)),
   );

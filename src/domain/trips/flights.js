@@ -1,9 +1,14 @@
-import { sortBy } from '../../utils/sortBy';
+import { findAirport } from '../../data/airports';
+import { listFlights } from './journeys';
 
-/** Returns the earliest flight whose direction is `return`, or undefined. */
+/** Returns the first leg of the journey home, or undefined. */
 export function findReturnFlight(trip) {
-  const returnFlights = trip.flights.filter((flight) => flight.direction === 'return');
-  return sortBy(returnFlights, (flight) => flight.departLocal)[0];
+  return listFlights(trip, 'return')[0];
+}
+
+/** Returns undefined for an unknown or null `airportCode`. */
+export function getAirportCountryCode(airportCode) {
+  return findAirport(airportCode)?.countryCode;
 }
 
 /** Returns `HND → CDG`, or null when the flight has neither airport. */

@@ -2,32 +2,47 @@
 //   { flight, previousFlight, isOutbound, startsAt, endsAt }
 // `startsAt` and `endsAt` are the leg's position on the itinerary. They equal its departure and
 // arrival, except that they move earlier where the wall clock runs backwards across time zones.
-import { getDatePart, pickEarlier, shiftHours } from '../../utils/calendarDates';
+import { findAirport } from '../../data/airports';
+import { getDatePart, pickEarlier, shiftDate, shiftHours } from '../../utils/calendarDates';
 import { groupItems } from '../../utils/groupItems';
 import { sortBy } from '../../utils/sortBy';
 
 const MAX_LAYOVER_HOURS = 24;
+const MAX_CLOCK_SETBACK_HOURS = 24;
 
 /** Returns the arrival of `flight`, or its departure when no arrival was entered. */
 export function getFlightEnd(flight) {
   return flight.arriveLocal ?? flight.departLocal;
 }
 
-/** Maps each flight to the first one that leaves its arrival airport within `MAX_LAYOVER_HOURS`. */
+// A connection can change airports within a city, such as HND to NRT.
+const getCityKey = (airportCode) => findAirport(airportCode)?.cityEn ?? airportCode;
+
+/**
+ * Returns the earliest wall-clock time at which `nextFlight` can follow `flight`. A leg out or home
+ * that has no arrival time may land before it departs, across the date line.
+ */
+function getEarliestConnection(flight, nextFlight) {
+  const isSameWay = flight.direction !== 'other' && flight.direction === nextFlight.direction;
+  return !flight.arriveLocal && isSameWay
+    ? shiftHours(flight.departLocal, -MAX_CLOCK_SETBACK_HOURS)
+    : getFlightEnd(flight);
+}
+
+/** Maps each flight to the first one that leaves its arrival city within `MAX_LAYOVER_HOURS`. */
 function mapConnections(sortedFlights) {
-  const getKey = (airportCode, dateTime) => `${airportCode} ${getDatePart(dateTime)}`;
+  const getKey = (airportCode, date) => `${getCityKey(airportCode)} ${date}`;
   const departures = groupItems(sortedFlights, (flight) =>
-    getKey(flight.fromIata, flight.departLocal),
+    getKey(flight.fromIata, getDatePart(flight.departLocal)),
   );
 
   function findConnection(flight) {
-    const earliest = getFlightEnd(flight);
-    const latest = shiftHours(earliest, MAX_LAYOVER_HOURS);
-    return [earliest, latest]
-      .flatMap((dateTime) => departures.get(getKey(flight.toIata, dateTime)) ?? [])
-      .find(
-        (next) => next !== flight && next.departLocal >= earliest && next.departLocal <= latest,
-      );
+    const endDate = getDatePart(getFlightEnd(flight));
+    const latestDeparture = shiftHours(getFlightEnd(flight), MAX_LAYOVER_HOURS);
+    return [shiftDate(endDate, -1), endDate, getDatePart(latestDeparture)]
+      .flatMap((date) => departures.get(getKey(flight.toIata, date)) ?? [])
+      .filter((nextFlight) => nextFlight !== flight && nextFlight.departLocal <= latestDeparture)
+      .find((nextFlight) => nextFlight.departLocal >= getEarliestConnection(flight, nextFlight));
   }
 
   return new Map(
@@ -81,6 +96,12 @@ export function listJourneys(trip) {
 /** Returns the legs of every journey of `trip` in travel order. */
 export function listLegs(trip) {
   return sortBy(listJourneys(trip).flat(), (leg) => leg.startsAt);
+}
+
+/** Returns the flights of `trip` whose direction is one of `directions`, in travel order. */
+export function listFlights(trip, ...directions) {
+  const flights = trip.flights.filter((flight) => directions.includes(flight.direction));
+  return listLegs({ flights }).map((leg) => leg.flight);
 }
 
 /** Returns the first and last airport of the outbound flights, or null unless both were entered. */

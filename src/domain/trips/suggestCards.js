@@ -17,7 +17,7 @@ const createRefs = (kind, row) => (row ? [{ kind, rowId: row.id }] : []);
 
 function needsAirportRide({ flight, previousFlight }) {
   const isAirside =
-    previousFlight &&
+    previousFlight?.toIata === flight.fromIata &&
     flight.departLocal <= shiftHours(getFlightEnd(previousFlight), MAX_AIRSIDE_LAYOVER_HOURS);
   return !isAirside && departsFromAbroad(flight);
 }

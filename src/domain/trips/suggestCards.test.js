@@ -64,6 +64,17 @@ describe('arrival', () => {
     expect(listKinds(buildTrip(), now)).toEqual(expected);
   });
 
+  it.each([
+    ['ZRH', false],
+    ['LHR', true],
+  ])('after a flight from Paris to %s suggests immigration: %s', (airportCode, expected) => {
+    const trip = buildFlightTrip(
+      buildRouteFlight('other', 'CDG 6 10:00', `${airportCode} 6 11:00`),
+    );
+
+    expect(listKinds(trip, '2027-05-06T11:30').includes('immigration')).toBe(expected);
+  });
+
   it('puts a place that is due before the check-in', () => {
     const trip = { ...shanghaiTrip, places: [buildCardPlace('2027-05-03', '19:00')] };
 
@@ -79,6 +90,15 @@ describe('departure', () => {
     );
 
     expect(listKinds(trip, '2027-05-03T11:00')).not.toContain('airportDestination');
+  });
+
+  it('suggests the ride when a connection changes airports', () => {
+    const trip = buildFlightTrip(
+      buildRouteFlight('outbound', 'HND 3 08:00', 'GMP 3 10:20'),
+      buildRouteFlight('outbound', 'ICN 3 15:00', 'CDG 3 21:00'),
+    );
+
+    expect(listKinds(trip, '2027-05-03T11:00')).toContain('airportDestination');
   });
 
   it('suggests the airport on the evening before a flight past midnight', () => {

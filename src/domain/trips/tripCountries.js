@@ -11,3 +11,11 @@ export function getCurrentCountryCode(trip, date) {
   const latestStay = sortBy(startedStays, (stay) => stay.checkIn).at(-1);
   return latestStay ? getRowCountryCode(trip, latestStay) : trip.destinationCode;
 }
+
+/** Lists the destination, then the other countries of the stays in check-in order. */
+export function listTripCountryCodes(trip) {
+  const stays = sortBy(trip.stays, (stay) => stay.checkIn);
+  return [
+    ...new Set([trip.destinationCode, ...stays.map((stay) => getRowCountryCode(trip, stay))]),
+  ];
+}
