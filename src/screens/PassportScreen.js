@@ -9,6 +9,7 @@ import { PassportHero } from '../components/passport/PassportHero';
 import { PassportImagePanel } from '../components/passport/PassportImagePanel';
 import { PassportLockSwitch } from '../components/passport/PassportLockSwitch';
 import { PassportPage } from '../components/passport/PassportPage';
+import { EditButton } from '../components/tools/EditButton';
 import { useExpiryWarning } from '../hooks/useExpiryWarning';
 import { useGuardedAction } from '../hooks/useGuardedAction';
 import { usePassport, usePassportStore } from '../hooks/useStores';
@@ -35,15 +36,7 @@ export function PassportScreen({ navigation }) {
     <Screen
       header={
         <ScreenHeader title={t('passport.title')}>
-          {fields && (
-            <Button
-              isCompact
-              variant="tonal"
-              icon="pencil"
-              label={t('passport.edit')}
-              onPress={openEditor}
-            />
-          )}
+          {fields && <EditButton label={t('passport.edit')} onPress={openEditor} />}
         </ScreenHeader>
       }
       footer={

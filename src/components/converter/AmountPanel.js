@@ -8,8 +8,7 @@ import { getCurrencyPair } from '../../store/converterStore';
 import { colors, sizes, spacing } from '../../styles/tokens';
 import { IconButton } from '../common/IconButton';
 import { Panel } from '../common/Panel';
-import { AmountText } from './AmountText';
-import { CurrencyLabel } from './CurrencyLabel';
+import { AmountRow } from './AmountRow';
 
 /** The typed amount above its result. `conversion` is `{ currencyCode, isFromJpy, jpyPerUnit }`. */
 export function AmountPanel({ store, conversion, onOpenPicker }) {
@@ -19,10 +18,12 @@ export function AmountPanel({ store, conversion, onOpenPicker }) {
 
   return (
     <Panel style={styles.panel}>
-      <View style={styles.row}>
-        <CurrencyLabel currencyCode={inputCode} onOpenPicker={onOpenPicker} />
-        <AmountText store={store} selectAmount={(state) => state.entry} currencyCode={inputCode} />
-      </View>
+      <AmountRow
+        store={store}
+        selectAmount={(state) => state.entry}
+        currencyCode={inputCode}
+        onOpenPicker={onOpenPicker}
+      />
       <View style={styles.swapRow}>
         <Divider style={styles.divider} />
         <IconButton
@@ -34,22 +35,19 @@ export function AmountPanel({ store, conversion, onOpenPicker }) {
         />
         <Divider style={styles.divider} />
       </View>
-      <View style={styles.row}>
-        <CurrencyLabel currencyCode={resultCode} onOpenPicker={onOpenPicker} />
-        <AmountText
-          store={store}
-          selectAmount={(state) => convertAmount(state.entry, conversion)}
-          currencyCode={resultCode}
-          color={colors.highlight}
-        />
-      </View>
+      <AmountRow
+        store={store}
+        selectAmount={(state) => convertAmount(state.entry, conversion)}
+        currencyCode={resultCode}
+        color={colors.highlight}
+        onOpenPicker={onOpenPicker}
+      />
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
   panel: { flexGrow: 1, paddingVertical: spacing.xs },
-  row: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   swapRow: {
     zIndex: 1,
     flexDirection: 'row',

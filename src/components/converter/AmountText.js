@@ -17,8 +17,11 @@ function fitFontSize(text, width) {
   return Math.min(MAX_FONT_SIZE, Math.floor(width / widthEm));
 }
 
-/** Draws `selectAmount(state)` of the converter `store` on one line, as large as its width allows. */
-export function AmountText({ store, selectAmount, currencyCode, color }) {
+/**
+ * Draws `selectAmount(state)` of the converter `store` on one line, as large as its width allows.
+ * The optional `unit` is an element, so that it does not render again when the amount changes.
+ */
+export function AmountText({ store, selectAmount, currencyCode, color, unit }) {
   const text = groupDigits(useStore(store, selectAmount));
   const [width, setWidth] = useState(null);
 
@@ -29,17 +32,21 @@ export function AmountText({ store, selectAmount, currencyCode, color }) {
       aria-live="polite"
       aria-label={`${text} ${currencyCode}`}
       style={styles.container}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      <AppText
-        variant="display"
-        fontSize={width ? fitFontSize(text, width) : MAX_FONT_SIZE}
-        color={color}
-        align="right"
-        maxFontSizeMultiplier={1}
-      >
-        {text}
-      </AppText>
+      <View style={styles.line}>
+        <AppText
+          variant="display"
+          fontSize={width ? fitFontSize(text, width) : MAX_FONT_SIZE}
+          color={color}
+          align="right"
+          maxFontSizeMultiplier={1}
+          style={styles.amount}
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        >
+          {text}
+        </AppText>
+        {unit}
+      </View>
     </View>
   );
 }
@@ -51,4 +58,6 @@ const styles = StyleSheet.create({
     minHeight: MAX_FONT_SIZE * 1.5,
     marginVertical: -spacing.xs,
   },
+  line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+  amount: { flex: 1 },
 });

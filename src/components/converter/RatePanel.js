@@ -11,6 +11,7 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ListGroup } from '../common/ListGroup';
 import { Tag } from '../common/Tag';
+import { EditButton } from '../tools/EditButton';
 import { RateEditor } from './RateEditor';
 
 const SOURCE_COLORS = { bundled: colors.info, manual: colors.warning };
@@ -44,12 +45,7 @@ export function RatePanel({ currencyCode, rate }) {
               </AppText>
             </View>
           </View>
-          <Button
-            isCompact
-            variant="tonal"
-            label={t('converter.editRate')}
-            onPress={() => setIsEditing(true)}
-          />
+          <EditButton label={t('converter.editRate')} onPress={() => setIsEditing(true)} />
         </View>
         {isManual && (
           <View style={[styles.row, styles.bundledRow]}>
@@ -92,7 +88,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   bundledRow: { paddingVertical: spacing.xs },
-  text: { flexGrow: 1, flexBasis: '42%' },
-  source: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
+  text: { flexGrow: 1, flexBasis: '42%', gap: spacing.xs },
+  source: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   resetButton: { marginHorizontal: -spacing.sm },
 });

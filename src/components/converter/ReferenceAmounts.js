@@ -1,12 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { getCurrency } from '../../data/currencies';
 import { convertAmount } from '../../domain/currency/convertAmount';
 import { getCurrencyPair } from '../../store/converterStore';
-import { colors, radii, spacing } from '../../styles/tokens';
-import { AppText } from '../common/AppText';
-import { Touchable } from '../common/Touchable';
+import { ValueTile, ValueTileRow } from '../tools/ValueTile';
 import { formatPrice } from './formatPrice';
 
 /** Three round amounts with their results. Pressing one enters it. */
@@ -15,28 +12,16 @@ export function ReferenceAmounts({ conversion, onSelect }) {
   const [inputCode, resultCode] = getCurrencyPair(conversion);
 
   return (
-    <View style={styles.row}>
+    <ValueTileRow>
       {getCurrency(inputCode).referenceAmounts.map((amount) => (
-        <Touchable key={amount} style={styles.tile} onPress={() => onSelect(amount)}>
-          <AppText variant="caption" color={colors.supportingText} maxFontSizeMultiplier={1.3}>
-            {formatPrice(amount, inputCode, t)}
-          </AppText>
-          <AppText variant="smallStrong" align="center" maxFontSizeMultiplier={1.3}>
-            {formatPrice(convertAmount(amount, conversion), resultCode, t)}
-          </AppText>
-        </Touchable>
+        <ValueTile
+          key={amount}
+          label={formatPrice(amount, inputCode, t)}
+          value={formatPrice(convertAmount(amount, conversion), resultCode, t)}
+          valueVariant="smallStrong"
+          onPress={() => onSelect(amount)}
+        />
       ))}
-    </View>
+    </ValueTileRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  tile: {
-    flex: 1,
-    alignItems: 'center',
-    paddingVertical: spacing.sm,
-    borderRadius: radii.input,
-    backgroundColor: colors.bar,
-  },
-});

@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { getInterfaceName } from '../../data/getInterfaceName';
 import { listContactsInGroup } from '../../domain/emergency/listEmergencyContacts';
-import { colors, getOutline, radii, sizes, spacing } from '../../styles/tokens';
+import { colors, getOutline, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
+import { Panel } from '../common/Panel';
 import { Touchable } from '../common/Touchable';
 
 const SERVICE_APPEARANCES = {
@@ -15,7 +16,7 @@ const SERVICE_APPEARANCES = {
 };
 
 /** The police, ambulance and fire numbers of `countryCode`, each a button. */
-export function ServiceTiles({ countryCode, isCompact = false, onSelect }) {
+export function ServiceTiles({ countryCode, onSelect }) {
   const { i18n } = useTranslation();
 
   return (
@@ -28,24 +29,24 @@ export function ServiceTiles({ countryCode, isCompact = false, onSelect }) {
           <Touchable
             key={contact.id}
             aria-label={`${name} ${contact.phone}`}
-            style={[
-              styles.tile,
-              isCompact ? styles.compact : [styles.large, { borderColor: getOutline(color) }],
-            ]}
+            style={styles.tile}
             onPress={() => onSelect(contact)}
           >
-            {!isCompact && <Icon name={icon} size={26} color={color} />}
-            <AppText variant={isCompact ? 'caption' : 'small'} color={colors.supportingText}>
-              {name}
-            </AppText>
-            <AppText
-              variant="display"
-              fontSize={isCompact ? 20 : 32}
-              align="center"
-              style={styles.phone}
-            >
-              {contact.phone}
-            </AppText>
+            <Panel style={[styles.panel, { borderColor: getOutline(color) }]}>
+              <Icon name={icon} size={26} color={color} />
+              <AppText variant="small" color={colors.supportingText}>
+                {name}
+              </AppText>
+              <AppText
+                variant="display"
+                fontSize={32}
+                align="center"
+                maxFontSizeMultiplier={1.5}
+                style={styles.phone}
+              >
+                {contact.phone}
+              </AppText>
+            </Panel>
           </Touchable>
         );
       })}
@@ -55,20 +56,8 @@ export function ServiceTiles({ countryCode, isCompact = false, onSelect }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    minHeight: sizes.touchTarget,
-  },
+  tile: { flexGrow: 1 },
+  panel: { alignItems: 'center', paddingHorizontal: 0, paddingBottom: spacing.sm },
   // Keeps the tiles equally wide until large text needs more.
   phone: { minWidth: 78 },
-  large: {
-    paddingTop: spacing.lg,
-    paddingBottom: spacing.sm,
-    borderWidth: 1,
-    borderRadius: radii.panel,
-    backgroundColor: colors.panel,
-  },
-  compact: { paddingVertical: spacing.xs, borderRadius: radii.tile, backgroundColor: colors.bar },
 });

@@ -1,14 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { getCountry } from '../../data/countries';
 import { getInterfaceName } from '../../data/getInterfaceName';
+import { listContactsInGroup } from '../../domain/emergency/listEmergencyContacts';
 import { colors, spacing } from '../../styles/tokens';
 import { ListRow } from '../common/ListRow';
 import { Panel } from '../common/Panel';
 import { CallDialog } from '../emergency/CallDialog';
-import { ServiceTiles } from '../emergency/ServiceTiles';
+import { ValueTile, ValueTileRow } from './ValueTile';
 
 /** The Tools tab's link to Emergency. It shows numbers only when `countryCode` is known. */
 export function EmergencySummary({ countryCode, onPress }) {
@@ -32,9 +33,16 @@ export function EmergencySummary({ countryCode, onPress }) {
         onPress={onPress}
       />
       {country && (
-        <View style={styles.tiles}>
-          <ServiceTiles isCompact countryCode={countryCode} onSelect={setContactToCall} />
-        </View>
+        <ValueTileRow style={styles.tiles}>
+          {listContactsInGroup(countryCode, 'service').map((contact) => (
+            <ValueTile
+              key={contact.id}
+              label={getInterfaceName(contact, i18n.language)}
+              value={contact.phone}
+              onPress={() => setContactToCall(contact)}
+            />
+          ))}
+        </ValueTileRow>
       )}
       {contactToCall && (
         <CallDialog
