@@ -13,8 +13,8 @@ import { RatePanel } from '../components/converter/RatePanel';
 import { ReferenceAmounts } from '../components/converter/ReferenceAmounts';
 import { useServices } from '../context/ServicesContext';
 import { getCurrency } from '../data/currencies';
-import { getDefaultCurrencyCode } from '../domain/currency/getDefaultCurrencyCode';
 import { useCurrentCountryCode } from '../hooks/useCurrentCountryCode';
+import { useDefaultCurrency } from '../hooks/useDefaultCurrency';
 import { useGuardedAction } from '../hooks/useGuardedAction';
 import { useRate } from '../hooks/useRate';
 import { createConverterStore, getCurrencyPair } from '../store/converterStore';
@@ -25,7 +25,8 @@ export function ConverterScreen() {
   const { clipboard } = useServices();
   const runAction = useGuardedAction();
   const countryCode = useCurrentCountryCode();
-  const [store] = useState(() => createConverterStore(getDefaultCurrencyCode(countryCode)));
+  const { defaultCurrencyCode, saveDefaultCurrency } = useDefaultCurrency(countryCode);
+  const [store] = useState(() => createConverterStore(defaultCurrencyCode));
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const currencyCode = useStore(store, (state) => state.currencyCode);
   const isFromJpy = useStore(store, (state) => state.isFromJpy);
@@ -35,6 +36,11 @@ export function ConverterScreen() {
   const conversion = { currencyCode, isFromJpy, jpyPerUnit: rate.jpyPerUnit };
   const [inputCode] = getCurrencyPair(conversion);
   const clearAmount = () => setAmount('0');
+
+  function pickCurrency(pickedCode) {
+    selectCurrency(pickedCode);
+    saveDefaultCurrency(pickedCode);
+  }
 
   function pasteFromClipboard() {
     return runAction(async () => pastePrice(await clipboard.readText()), {
@@ -80,7 +86,7 @@ export function ConverterScreen() {
         <CurrencySheet
           countryCode={countryCode}
           selectedValue={currencyCode}
-          onSelect={selectCurrency}
+          onSelect={pickCurrency}
           onDismiss={() => setIsSheetOpen(false)}
         />
       )}

@@ -87,6 +87,17 @@ describe('currency', () => {
     expect(await findAmount('35,000 KRW')).toBeOnTheScreen();
   });
 
+  it('stays picked after the converter is closed', async () => {
+    await openConverter(null);
+    await pressButton(/^Currency: /);
+    await selectRadio('Korean won');
+
+    await pressButton('Back');
+    await pressButton(/^Currency converter/);
+
+    expect(await findAmount('0 KRW')).toBeOnTheScreen();
+  });
+
   it('converts from yen after a swap', async () => {
     await openConverter('US');
     await saveRate('150');

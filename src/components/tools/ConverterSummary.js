@@ -5,8 +5,8 @@ import { getCountry } from '../../data/countries';
 import { getCurrency } from '../../data/currencies';
 import { getInterfaceName } from '../../data/getInterfaceName';
 import { convertAmountToJpy } from '../../domain/currency/convertAmount';
-import { getDefaultCurrencyCode } from '../../domain/currency/getDefaultCurrencyCode';
 import { groupDigits } from '../../domain/currency/groupDigits';
+import { useDefaultCurrency } from '../../hooks/useDefaultCurrency';
 import { useRate } from '../../hooks/useRate';
 import { colors, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
@@ -15,14 +15,16 @@ import { ListRow } from '../common/ListRow';
 import { Panel } from '../common/Panel';
 import { Touchable } from '../common/Touchable';
 
-/** The Tools tab's link to the converter, with a round amount of the currency of `countryCode`. */
+/** The Tools tab's link to the converter, with a round amount of its default currency. */
 export function ConverterSummary({ countryCode, onPress }) {
   const { t, i18n } = useTranslation();
-  const currency = getCurrency(getDefaultCurrencyCode(countryCode));
+  const { defaultCurrencyCode } = useDefaultCurrency(countryCode);
+  const currency = getCurrency(defaultCurrencyCode);
+  const country = getCountry(countryCode);
   const { source, jpyPerUnit } = useRate(currency.code);
   const [amount] = currency.referenceAmounts;
   const subtitle = t('tools.converterHint', {
-    name: getInterfaceName(getCountry(countryCode) ?? currency, i18n.language),
+    name: getInterfaceName(country?.currency === currency.code ? country : currency, i18n.language),
     source: t(`converter.sources.${source}`),
   });
 
