@@ -99,6 +99,12 @@ test('passport that cannot be opened', async ({ app, passport, page, captureScre
   await captureScreen('passport-locked');
   await passport.openPassport({ authentication: 'noPasscode' });
   await captureScreen('passport-no-passcode');
+  await page.evaluate(() => {
+    const wrongKey = btoa('0'.repeat(32));
+    localStorage.setItem('fakeKeychain', JSON.stringify([['key', wrongKey]]));
+  });
+  await passport.openPassport();
+  await captureScreen('passport-read-failed');
   await page.evaluate(() => localStorage.removeItem('fakeKeychain'));
   await passport.openPassport();
   await captureScreen('passport-key-lost');

@@ -21,16 +21,14 @@ export function usePassportLock() {
     usePassportLockStore((state) => state);
   const [isAppActive, setIsAppActive] = useState(appState.getState() === 'active');
 
-  // Locking takes effect at once. It rejects only when the editor's draft cannot be encrypted.
-  const reportLostDraft = useEffectEvent(() =>
-    showSnackbar(t('errors.passportDraftLost'), { isError: true }),
-  );
+  const showError = useEffectEvent((key) => showSnackbar(t(key), { isError: true }));
 
   // One listener does both, so the cover is never removed before the lock has been applied.
   useEffect(
     () =>
       appState.subscribe((state) => {
-        handleAppStateChange(state).catch(() => reportLostDraft());
+        // Locking takes effect at once. It rejects only when the editor's draft cannot be encrypted.
+        handleAppStateChange(state).catch(() => showError('errors.passportDraftLost'));
         setIsAppActive(state === 'active');
       }),
     [appState, handleAppStateChange],
@@ -38,9 +36,11 @@ export function usePassportLock() {
 
   useEffect(() => {
     if (!isFocused) return undefined;
-    screenController.setCaptureProtected(true);
+    screenController
+      .setCaptureProtected(true)
+      .catch(() => showError('errors.captureProtectionFailed'));
     return () => {
-      lockPassport().catch(() => reportLostDraft());
+      lockPassport().catch(() => showError('errors.passportDraftLost'));
       screenController.setCaptureProtected(false);
     };
   }, [isFocused, lockPassport, screenController]);

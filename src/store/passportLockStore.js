@@ -95,10 +95,14 @@ export function createPassportLockStore(
         await saveSetting('passportLock', isEnabled);
       },
 
-      /** The only way to turn the lock off without authentication. */
-      async deletePassportAndDisableLock() {
+      /**
+       * Deletes a passport that cannot be opened, and starts a new attempt. On a phone with no
+       * passcode it also turns the lock off, which nothing else does without authentication.
+       */
+      async resetPassport() {
+        const hasNoPasscode = get().status === 'noPasscode';
         await deletePassport();
-        await saveSetting('passportLock', false);
+        if (hasNoPasscode) await saveSetting('passportLock', false);
         await lockPassport();
       },
     };

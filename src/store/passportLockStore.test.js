@@ -86,11 +86,28 @@ describe('handleAppStateChange', () => {
   });
 });
 
-describe('deletePassportAndDisableLock', () => {
+describe('resetPassport', () => {
+  async function attemptUnlock(authentication) {
+    fixture.services.authenticator.setAuthentication(authentication);
+    await getState().unlockPassport();
+  }
+
+  it.each([
+    ['noPasscode', false],
+    ['success', true],
+  ])('after authentication %s leaves passportLock %s', async (authentication, expected) => {
+    await attemptUnlock(authentication);
+
+    await getState().resetPassport();
+
+    expect(isLockEnabled()).toBe(expected);
+  });
+
   it('keeps the lock on when the passport cannot be deleted', async () => {
+    await attemptUnlock('noPasscode');
     fixture.connection.failStatementAt(1);
 
-    await expect(getState().deletePassportAndDisableLock()).rejects.toThrow('injected failure');
+    await expect(getState().resetPassport()).rejects.toThrow('injected failure');
 
     expect(isLockEnabled()).toBe(true);
   });

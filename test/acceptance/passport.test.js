@@ -143,6 +143,19 @@ describe('a passport that cannot be decrypted', () => {
     expect(await screen.findByRole('button', { name: 'Enter details' })).toBeOnTheScreen();
   });
 
+  it('offers re-entry when the key does not match the ciphertext', async () => {
+    const { connection, services } = await createPassportFixture();
+    await services.cipher.deleteKey();
+    await services.cipher.encryptBytes(Uint8Array.of(1));
+    await renderApp({ connection, services });
+    await openPassport();
+
+    await pressButton('Delete and enter again');
+    await pressCipherButton('Delete');
+
+    expect(await screen.findByRole('button', { name: 'Enter details' })).toBeOnTheScreen();
+  });
+
   it('opens on a retry after a keychain error', async () => {
     const { connection, services } = await createPassportFixture();
     jest

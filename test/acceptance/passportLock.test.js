@@ -2,7 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { parisTrip } from '../../dev/fixtures/sampleTrips';
 import { SPECIMEN_FIELDS } from '../../dev/fixtures/specimenPassport';
-import { openSavedPassport, pressCipherButton, setAppState } from '../passportActions';
+import {
+  openPassport,
+  openSavedPassport,
+  pressCipherButton,
+  setAppState,
+} from '../passportActions';
 import { renderApp } from '../renderApp';
 import { enterText, pressButton } from '../userActions';
 
@@ -67,6 +72,17 @@ it('opens without a prompt while the lock is off', async () => {
   await findNumber();
 
   expect(services.authenticator.prompts).toEqual([]);
+});
+
+it('reports a failure to block screen capture', async () => {
+  const { services } = await renderApp();
+  jest
+    .spyOn(services.screenController, 'setCaptureProtected')
+    .mockRejectedValueOnce(new Error('no key window'));
+
+  await openPassport();
+
+  expect(await screen.findByText('Screenshots could not be blocked.')).toBeOnTheScreen();
 });
 
 describe('an unlocked passport', () => {

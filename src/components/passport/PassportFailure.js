@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useGuardedAction } from '../../hooks/useGuardedAction';
-import { usePassportLockStore, usePassportStore } from '../../hooks/useStores';
+import { usePassportLockStore } from '../../hooks/useStores';
 import { colors } from '../../styles/tokens';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
@@ -16,8 +16,7 @@ const ICONS_BY_CAUSE = { noPasscode: 'keypad', keyLost: 'key', readFailed: 'aler
 export function PassportFailure({ cause }) {
   const { t } = useTranslation();
   const runAction = useGuardedAction();
-  const deletePassport = usePassportStore((state) => state.deletePassport);
-  const { lockPassport, deletePassportAndDisableLock } = usePassportLockStore((state) => state);
+  const { lockPassport, resetPassport } = usePassportLockStore((state) => state);
   const hasNoPasscode = cause === 'noPasscode';
 
   return (
@@ -39,9 +38,7 @@ export function PassportFailure({ cause }) {
           title={t('passport.deleteTitle')}
           message={t('passport.deleteMessage')}
           onDelete={() =>
-            runAction(hasNoPasscode ? deletePassportAndDisableLock : deletePassport, {
-              failureMessage: t('errors.passportDeleteFailed'),
-            })
+            runAction(resetPassport, { failureMessage: t('errors.passportDeleteFailed') })
           }
         />
       </EmptyState>
