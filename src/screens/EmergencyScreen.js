@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
+import { BorderCrossingChoice } from '../components/emergency/BorderCrossingChoice';
 import { CountryPill } from '../components/emergency/CountryPill';
 import { CountryPrompt } from '../components/emergency/CountryPrompt';
 import { EmergencyDirectory } from '../components/emergency/EmergencyDirectory';
@@ -26,6 +27,7 @@ export function EmergencyScreen() {
         </ScreenHeader>
       }
     >
+      <BorderCrossingChoice countryCode={countryCode} onSelect={setSelectedCountryCode} />
       {countryCode ? (
         <EmergencyDirectory countryCode={countryCode} />
       ) : (

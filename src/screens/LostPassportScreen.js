@@ -7,17 +7,19 @@ import { ListRow } from '../components/common/ListRow';
 import { Notice } from '../components/common/Notice';
 import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
+import { SectionTitle } from '../components/common/SectionTitle';
 import { GuideStep } from '../components/emergency/GuideStep';
 import { HelpCardTiles } from '../components/emergency/HelpCardTiles';
 import { MissionSheet } from '../components/emergency/MissionSheet';
 import { getCountry } from '../data/countries';
+import { getInterfaceName } from '../data/getInterfaceName';
 import { buildPassportHelpCards } from '../domain/cards/buildHelpCard';
 
 export function LostPassportScreen({ navigation, route }) {
   const { countryCode } = route.params;
   const { t, i18n } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { lostPassportNote } = getCountry(countryCode);
+  const country = getCountry(countryCode);
   const getStepText = (key) => ({
     title: t(`lostPassport.steps.${key}.title`),
     message: t(`lostPassport.steps.${key}.message`),
@@ -25,6 +27,10 @@ export function LostPassportScreen({ navigation, route }) {
 
   return (
     <Screen header={<ScreenHeader title={t('lostPassport.title')} />}>
+      <SectionTitle
+        title={t('lostPassport.country', { country: getInterfaceName(country, i18n.language) })}
+      />
+      {country.lostPassportNote && <Notice message={country.lostPassportNote[i18n.language]} />}
       <GuideStep number={1} {...getStepText('report')}>
         <HelpCardTiles cards={buildPassportHelpCards(countryCode)} />
         <Button
@@ -34,7 +40,7 @@ export function LostPassportScreen({ navigation, route }) {
           label={t('lostPassport.openCopy')}
           onPress={() => navigation.navigate('Passport')}
         />
-        {lostPassportNote && <Notice message={lostPassportNote[i18n.language]} />}
+        <Notice isInline tone="neutral" message={t('lostPassport.noCopyHint')} />
       </GuideStep>
       <GuideStep number={2} {...getStepText('call')}>
         <Button
@@ -43,6 +49,12 @@ export function LostPassportScreen({ navigation, route }) {
           icon="call"
           label={t('lostPassport.showMissions')}
           onPress={() => setIsSheetOpen(true)}
+        />
+        <Notice
+          isInline
+          tone="neutral"
+          icon="moon-outline"
+          message={t('lostPassport.afterHoursHint')}
         />
       </GuideStep>
       <GuideStep number={3} {...getStepText('file')}>

@@ -109,6 +109,14 @@ describe('country', () => {
     expect(queryButton('Country: Hong Kong')).toBeOnTheScreen();
   });
 
+  it('offers the one being left on the day of a border crossing', async () => {
+    await openEmergency({ trips: [shanghaiTrip], now: '2027-05-05T23:00Z' });
+
+    await selectRadio('China');
+
+    expect(queryButton('Ambulance 120')).toBeOnTheScreen();
+  });
+
   it('can be changed', async () => {
     await openEmergency();
 
@@ -168,9 +176,9 @@ describe('help cards', () => {
 });
 
 describe('lost-passport guide without a trip', () => {
-  async function openGuide() {
+  async function openGuide(countryName = 'Spain') {
     const services = await openEmergency({ trips: [] });
-    await pressButton('Spain');
+    await pressButton(countryName);
     await pressButton(/^Lost passport/);
     return services;
   }
@@ -181,6 +189,16 @@ describe('lost-passport guide without a trip', () => {
     await pressButton(/^Theft report/);
 
     expect(await screen.findByText('Me han robado el pasaporte.')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['China', /exit visa/],
+    ['Vietnam', /exit stamp/],
+    ['Taiwan', /National Immigration Agency/],
+  ])('names the extra step in %s', async (countryName, expectedText) => {
+    await openGuide(countryName);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it('calls a mission of the chosen country', async () => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
 import { getCountry } from '../../data/countries';
 import { getInterfaceName } from '../../data/getInterfaceName';
+import { formatContactName } from '../../domain/emergency/formatContactName';
 import { formatPhoneNumber } from '../../domain/emergency/formatPhoneNumber';
 import { useDialer } from '../../hooks/useDialer';
 import { useGuardedAction } from '../../hooks/useGuardedAction';
@@ -19,7 +20,7 @@ function getTitle(contact, countryCode, { t, language }) {
     ? t(`call.titles.${contact.id}`, {
         country: getInterfaceName(getCountry(countryCode), language),
       })
-    : t('call.titles.other', { name: getInterfaceName(contact, language) });
+    : t('call.titles.other', { name: formatContactName(contact, language) });
 }
 
 /** The confirmation before every call in the app. `contact` is from `listEmergencyContacts`. */

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getInterfaceName } from '../../data/getInterfaceName';
+import { formatContactName } from '../../domain/emergency/formatContactName';
 import { formatOpeningHours } from '../../domain/emergency/formatOpeningHours';
 import { formatPhoneNumber } from '../../domain/emergency/formatPhoneNumber';
 import { listContactsInGroup } from '../../domain/emergency/listEmergencyContacts';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { colors, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -30,15 +31,16 @@ function Detail({ text }) {
 
 function ContactRow({ contact, onSelect }) {
   const { t, i18n } = useTranslation();
+  const isNarrow = useIsNarrow();
   const { language } = i18n;
   const { group, city, phone, hours, note, referral, isUnverified } = contact;
   const { icon, color } = GROUP_APPEARANCES[group];
 
   return (
     <ListRow
-      icon={icon}
+      icon={isNarrow ? undefined : icon}
       iconColor={color}
-      title={getInterfaceName(contact, language)}
+      title={formatContactName(contact, language)}
       trailing={<Icon name={referral ? 'call-outline' : 'call'} color={colors.highlight} />}
       onPress={() => onSelect(referral ?? contact)}
     >
