@@ -27,6 +27,7 @@ describe('parseBackup', () => {
     ['tab indentation', indentedText],
     ['CRLF line ends', indentedText.replaceAll('\n', '\r\n')],
     ['a UTC offset', replaceValue(['trips', 0, 'updatedAt'], '2027-01-01T09:00:00+09:00')],
+    ['a space in place of each T', validText.replace(/(\d)T(\d)/g, '$1 $2')],
     ['an unknown key', replaceValue(['trips', 0, 'colour'], 'red')],
     ['an omitted null field', replaceValue(['trips', 0, 'occupation'], undefined)],
     [

@@ -10,8 +10,20 @@ import { rateOverrideSchema } from '../schemas/rateOverrideSchema';
 import { staySchema } from '../schemas/staySchema';
 import { tripSchema } from '../schemas/tripSchema';
 
+// RFC 3339 allows a space in place of the T between a date and a time.
+const fileDateTimeSchema = v.nullish(
+  v.pipe(
+    v.string(),
+    v.transform((text) => text.replace(' ', 'T')),
+  ),
+);
+const fileFlightSchema = v.pipe(
+  v.looseObject({ departLocal: fileDateTimeSchema, arriveLocal: fileDateTimeSchema }),
+  flightSchema,
+);
+
 const ROW_SCHEMAS = {
-  flights: flightSchema,
+  flights: fileFlightSchema,
   stays: staySchema,
   places: placeSchema,
   dietProfiles: dietProfileSchema,
