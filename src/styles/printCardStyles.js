@@ -32,6 +32,7 @@ export const PRINT_CARD_STYLES = `
 .translation { font-size: 8.5pt; }
 .gloss { font-size: 7.5pt; }
 .hero .primary { font-size: 16pt; }
+.help .hero .primary { font-size: 22pt; }
 .help .hero:first-child .primary { font-size: 13pt; }
 .item .primary { font-size: 15pt; }
 .note .primary { font-size: 10pt; font-weight: normal; }

@@ -10,6 +10,8 @@ html { -webkit-print-color-adjust: exact; -webkit-text-size-adjust: none; }
 body { padding: 0 1pt; color: ${text}; font: 9pt/1.35 'Helvetica Neue', Roboto, 'Noto Sans', sans-serif; overflow-wrap: anywhere; }
 :lang(th) { line-height: 1.55; }
 .unbroken { break-inside: avoid; }
+/* A first row that is taller than a page starts under its heading. */
+.unbroken .unbroken { break-inside: auto; }
 
 .document-header { display: flex; align-items: flex-end; justify-content: space-between; gap: 8mm; font-size: 10.5pt; }
 h1 { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; overflow: hidden; font-size: 21pt; }
@@ -28,6 +30,7 @@ h1 { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; 
 .service .phone { font-size: 19pt; }
 .phone { font-size: 9.5pt; font-weight: bold; white-space: nowrap; }
 .tag { padding: 0 0.8mm; border: 0.5pt solid; border-radius: 0.8mm; font-size: 6.5pt; font-weight: normal; vertical-align: middle; }
+.country-note { padding-top: 1.5mm; font-size: 8.5pt; text-align: right; }
 .contacts { display: grid; grid-template-columns: 1fr 1fr; column-gap: 6mm; padding-top: 1.5mm; }
 .contact { display: flex; align-items: center; justify-content: space-between; gap: 2mm; padding: 0.9mm 0; border-bottom: 0.5pt solid ${rule}; font-size: 8.5pt; }
 .contact-detail, .footnote { color: ${supportingText}; font-size: 7pt; }

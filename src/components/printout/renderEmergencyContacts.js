@@ -5,6 +5,7 @@ import { formatPhoneNumber } from '../../domain/emergency/formatPhoneNumber';
 import { listEmergencyContacts } from '../../domain/emergency/listEmergencyContacts';
 import { formatDateWithYear } from '../../utils/formatDates';
 import { html } from '../../utils/html';
+import { renderText } from './renderText';
 
 const isService = ({ group }) => group === 'service' || group === 'general';
 
@@ -52,6 +53,7 @@ export function renderEmergencyContacts(countryCode, i18n) {
         <h3>${getInterfaceName(country, language)}</h3>
         ${contacts.filter(isService).map((contact) => renderService(contact, i18n))}
       </div>
+      ${renderText('country-note', country.emergencyNote?.[language], language)}
       <div class="contacts">${otherContacts.map((contact) => renderContact(contact, i18n))}</div>
       <p class="footnote">${t('emergency.compiledOn', { date: compiledDate })}</p>
     </div>

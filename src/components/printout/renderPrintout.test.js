@@ -102,6 +102,10 @@ describe('renderPrintout', () => {
     expect(renderTrip(shanghaiTrip)).toMatch(/<h3>中国<\/h3>.*120<\/p>.*<h3>香港<\/h3>.*999<\/p>/s);
   });
 
+  it("prints the note on a country's numbers", () => {
+    expect(renderTrip(buildTrip({ destinationCode: 'BE' }))).toContain('警察には112でも');
+  });
+
   it('names the country of help cards that share a language', () => {
     const trip = buildTrip({ stays: [buildStay({ countryCode: 'BE' })] });
 
