@@ -54,6 +54,26 @@ describe('phrase replies', () => {
     ).toEqual([]);
   });
 
+  // The other person taps the first reply that fits, and may never scroll to a later one.
+  it.each([
+    ['restaurant.cantGuarantee', 'restaurant.doesntContain'],
+    ['restaurant.cantGuarantee', 'basics.possible'],
+    ['health.dontUse', 'health.safeToUse'],
+    ['health.askDoctor', 'health.safeToUse'],
+  ])('lists the warning %s before %s', (warningId, reassuranceId) => {
+    const listLaterReplies = ({ replies }) =>
+      replies.includes(reassuranceId) ? replies.slice(replies.indexOf(reassuranceId)) : [];
+
+    expect(listIdsWhere((phrase) => listLaterReplies(phrase).includes(warningId))).toEqual([]);
+  });
+
+  it.each([
+    ['health.whatSymptoms', ['emergency.cantBreathe', 'emergency.chestPain', 'health.rash']],
+    ['emergency.whatHappened', ['emergency.lostPassport', 'emergency.daughterMissing']],
+  ])('offers the urgent answers to %s', (phraseId, expectedIds) => {
+    expect(getPhrase(phraseId).replies).toEqual(expect.arrayContaining(expectedIds));
+  });
+
   it('reaches every reply-only phrase from a listed phrase', () => {
     const replyIds = new Set(listedPhrases.flatMap((phrase) => phrase.replies));
 
