@@ -109,10 +109,9 @@ export function buildAllergyCard(
         ...createRestrictionBlocks(avoidedRestrictions, 'CannotEat', context),
       ];
   const names = listRestrictionNames(profile, (food) => getFoodName(food, languageCode));
-  const ref = { kind: 'allergy', rowId: profile.id };
 
   return createCard({
-    ref: countryCode === trip.destinationCode ? ref : { ...ref, countryCode },
+    ref: { kind: 'allergy', rowId: profile.id, countryCode },
     type: 'allergy',
     countryCode,
     languageCode,

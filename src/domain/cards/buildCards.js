@@ -51,7 +51,7 @@ export function buildCards(trip, languageCode, currentCountryCode) {
 
 /** Builds the one card of `trip` that the ref names, or returns null if it has none. */
 export function buildTripCard(trip, { kind, rowId, countryCode }, languageCode) {
-  if (kind === 'immigration') return buildImmigrationCard(trip, languageCode);
+  if (kind === 'immigration') return buildImmigrationCard(trip, languageCode, countryCode);
   const { listRows, buildRowCard } = ROW_CARD_KINDS[kind];
   const row = listRows(trip).find(({ id }) => id === rowId);
   return row ? buildRowCard(trip, row, languageCode, countryCode) : null;

@@ -21,20 +21,22 @@ import { createRowLine, createStayFieldRef, createStayNameLine } from './rowLine
 
 const { getLabel, createLines } = createTemplateReader(templates);
 
-function createTripLine(role, trip, field, name = field) {
+function createTripLine(role, { trip, countryCode }, field, name = field) {
   return createUserLine(role, trip[field], {
     fieldRef: { name, collection: 'trip', field },
-    countryCode: trip.destinationCode,
+    countryCode,
   });
 }
 
-function createPurposeLines(trip, languageCode) {
-  if (!trip.purpose) return [createTripLine('primary', trip, 'purpose')];
-  if (trip.purpose === 'other') return [createTripLine('primary', trip, 'purposeNote', 'purpose')];
+function createPurposeLines(context) {
+  const { trip, languageCode } = context;
+  if (!trip.purpose) return [createTripLine('primary', context, 'purpose')];
+  if (trip.purpose === 'other')
+    return [createTripLine('primary', context, 'purposeNote', 'purpose')];
   return createLines(trip.purpose, languageCode);
 }
 
-function createStayLengthLines(trip, languageCode) {
+function createStayLengthLines({ trip, languageCode }) {
   const count = countTripDays(trip);
   return [
     ...createLines(count === 1 ? 'oneDay' : 'days', languageCode, { count }),
@@ -42,7 +44,7 @@ function createStayLengthLines(trip, languageCode) {
   ];
 }
 
-function createLodgingLines(trip, languageCode) {
+function createLodgingLines({ trip, languageCode }) {
   function createStayLines(stay, nameRole) {
     const countryCode = getRowCountryCode(trip, stay);
     const fieldRef = createStayFieldRef(stay, 'address', 'lodgingAddress');
@@ -63,7 +65,7 @@ function createLodgingLines(trip, languageCode) {
   ];
 }
 
-function createReturnFlightLines(trip, languageCode) {
+function createReturnFlightLines({ trip, countryCode, languageCode }) {
   const flight = findReturnFlight(trip);
   if (!flight) {
     return [
@@ -79,7 +81,7 @@ function createReturnFlightLines(trip, languageCode) {
   function createFlightLine(role, field, name) {
     return createUserLine(role, flight[field], {
       fieldRef: { name, collection: 'flights', rowId: flight.id, field },
-      countryCode: trip.destinationCode,
+      countryCode,
     });
   }
 
@@ -93,13 +95,15 @@ function createReturnFlightLines(trip, languageCode) {
   ].filter(Boolean);
 }
 
-function createOccupationLines(trip, languageCode) {
+function createOccupationLines(context) {
+  const { trip, languageCode } = context;
   const occupation = findOption(occupations, trip.occupation);
-  if (!occupation) return [createTripLine('primary', trip, 'occupation')];
+  if (!occupation) return [createTripLine('primary', context, 'occupation')];
   return createBundledLines(languageCode, (code) => getTranslation(occupation, code));
 }
 
-function createCompanionLines(trip, languageCode) {
+function createCompanionLines(context) {
+  const { trip, languageCode } = context;
   const count = trip.companionCount;
   const countKey = count === 1 ? 'onePerson' : 'people';
   const relation = findOption(companionRelations, trip.companionRelation);
@@ -112,21 +116,26 @@ function createCompanionLines(trip, languageCode) {
 
   const countLines = createLines(countKey, languageCode, { count });
   return trip.companionRelation
-    ? [...countLines, createTripLine('secondary', trip, 'companionRelation')]
+    ? [...countLines, createTripLine('secondary', context, 'companionRelation')]
     : countLines;
 }
 
-export function buildImmigrationCard(trip, requestedLanguageCode) {
-  const countryCode = trip.destinationCode;
+/** Builds the card for the border of `countryCode`. */
+export function buildImmigrationCard(
+  trip,
+  requestedLanguageCode,
+  countryCode = trip.destinationCode,
+) {
   const languageCode = requestedLanguageCode ?? getDefaultLanguageCode(countryCode);
+  const context = { trip, countryCode, languageCode };
   const createField = (labelKey, lines) =>
     createBlock('field', lines, createLines(labelKey, languageCode));
-  const purposeLines = createPurposeLines(trip, languageCode);
-  const stayLengthLines = createStayLengthLines(trip, languageCode);
+  const purposeLines = createPurposeLines(context);
+  const stayLengthLines = createStayLengthLines(context);
   const titleLines = [purposeLines[0], stayLengthLines[0]].filter((line) => line.isBundled);
 
   return createCard({
-    ref: { kind: 'immigration' },
+    ref: { kind: 'immigration', countryCode },
     type: 'immigration',
     countryCode,
     languageCode,
@@ -138,11 +147,11 @@ export function buildImmigrationCard(trip, requestedLanguageCode) {
     blocks: [
       createField('purpose', purposeLines),
       createField('stayLength', stayLengthLines),
-      createField('lodging', createLodgingLines(trip, languageCode)),
-      createField('returnFlight', createReturnFlightLines(trip, languageCode)),
-      createField('occupation', createOccupationLines(trip, languageCode)),
+      createField('lodging', createLodgingLines(context)),
+      createField('returnFlight', createReturnFlightLines(context)),
+      createField('occupation', createOccupationLines(context)),
       trip.companionCount > 0
-        ? createField('companions', createCompanionLines(trip, languageCode))
+        ? createField('companions', createCompanionLines(context))
         : createField('noCompanionsLabel', createLines('alone', languageCode)),
     ],
   });
