@@ -79,7 +79,7 @@ describe('phrase search', () => {
   it('leads from no results back to the selected scene', async () => {
     await openItalianPhrases();
     await selectRadio('Hotel');
-    await searchFor('zzzz');
+    await searchFor('qqqq');
 
     await pressButton('Browse by scene');
 

@@ -23,7 +23,12 @@ describe('searchPhrases', () => {
     ['a request without its particle', '水ください', 'restaurant.water'],
     ['a short sentence', 'お腹が痛い', 'health.stomachache'],
     ['a sentence in hiragana', 'さいふおとした', 'emergency.lostWallet'],
-    ['a sentence around a synonym', '近くにコンビニはありますか', 'shopping.whereSupermarket'],
+    ['a sentence around a synonym', 'フェリーに乗りたい', 'transport.wherePier'],
+    ['a word of several phrases', '注文', 'restaurant.orderThis'],
+    ['a request ending alone', 'お願い', 'basics.yesPlease'],
+    ['one kanji of many compounds', '車', 'taxi.callTaxi'],
+    ['the last kanji of a compound', '皿', 'restaurant.extraPlate'],
+    ['a general word', 'お金', 'basics.whereIsAtm'],
     ['an inflected form', 'まよった', 'basics.lostWay'],
     ['two words', 'パスポート　紛失', 'emergency.lostPassport'],
     ['a scene and a word', 'タクシー 料金', 'taxi.fareEstimate'],
@@ -59,7 +64,7 @@ describe('searchPhrases', () => {
     expect(searchPhrases('はい', 'it').filter((phrase) => phrase.isReplyOnly)).toEqual([]);
   });
 
-  it.each(['', '　', '？', '(', '\\', '.*', 'zzzz', '宇宙船', 'ぬぬぬ'])(
+  it.each(['', '　', '？', '(', '\\', '.*', 'qqqq', '宇宙船', 'ぬぬぬ'])(
     'returns nothing for "%s"',
     (query) => {
       expect(searchPhrases(query, 'it')).toEqual([]);
