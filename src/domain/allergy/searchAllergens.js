@@ -1,5 +1,6 @@
 import allergens from '../../data/allergens.json';
 import { foldForSearch, normalizeSingleLineText } from '../../utils/normalizeText';
+import { removeUnfinishedSyllable } from '../../utils/removeUnfinishedSyllable';
 import { sortBy } from '../../utils/sortBy';
 
 // One food of a typed list, and the separators after it.
@@ -24,10 +25,21 @@ const TERMS = allergens.flatMap((allergen) =>
 );
 const TERMS_LONGEST_FIRST = sortBy(TERMS, (term) => -term.text.length);
 
-/** Returns `[{ group, allergens }]` for the allergens with a name or alias that contains `query`. */
+function getMatchRank(text, query) {
+  if (text === query) return 0;
+  return text.startsWith(query) ? 1 : 2;
+}
+
+/**
+ * Returns `[{ group, allergens }]` for the allergens with a name or alias that contains `query`.
+ * An exact match comes first, then names that start with `query`.
+ */
 export function searchAllergens(query) {
-  const foldedQuery = foldText(query);
-  const matchingTerms = TERMS.filter((term) => term.text.includes(foldedQuery));
+  const foldedQuery = removeUnfinishedSyllable(foldText(query));
+  const matchingTerms = sortBy(
+    TERMS.filter((term) => term.text.includes(foldedQuery)),
+    (term) => getMatchRank(term.text, foldedQuery),
+  );
   const matches =
     matchingTerms.length > 0
       ? [...new Set(matchingTerms.map((term) => term.allergen))]

@@ -19,6 +19,19 @@ describe('searchAllergens', () => {
     expect(searchIds(query)).toContain(expectedId);
   });
 
+  it.each(['たま', 'たまｇ', 'たまご'])('keeps egg first at the keystroke %s', (query) => {
+    expect(searchIds(query)[0]).toBe('egg');
+  });
+
+  it.each([
+    ['なっつ', 'tree_nuts'],
+    ['いか', 'squid'],
+    ['ねぎ', 'spring_onion'],
+    ['fish', 'fish'],
+  ])('for %s puts the closest match, %s, first', (query, expectedId) => {
+    expect(searchIds(query)[0]).toBe(expectedId);
+  });
+
   it('finds nothing for a food that is not bundled', () => {
     expect(searchAllergens('ドリアン')).toEqual([]);
   });

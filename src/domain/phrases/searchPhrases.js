@@ -1,6 +1,7 @@
 import Fuse from 'fuse.js/basic';
 
 import { normalizeSingleLineText } from '../../utils/normalizeText';
+import { removeUnfinishedSyllable } from '../../utils/removeUnfinishedSyllable';
 import { convertRomaji } from './convertRomaji';
 import { listBigramTerms, listQueryTerms } from './listQueryTerms';
 import { getPhraseIndex, normalizeSearchText } from './phraseIndex';
@@ -18,8 +19,6 @@ const FUSE_OPTIONS = {
   ignoreLocation: true,
   ignoreFieldNorm: true,
 };
-// A romaji keyboard shows といr until the vowel of the last syllable is typed.
-const UNFINISHED_SYLLABLE = /([ぁ-ゖー])[b-df-hj-np-tv-z]{1,2}$/;
 
 // Words of the English or target text win over romaji, so that "menu" is not read as めぬ.
 function interpretQuery(query, index) {
@@ -27,7 +26,7 @@ function interpretQuery(query, index) {
   const startsIndexedWord = (word) =>
     index.allText.includes(` ${word}`) || index.allText.includes(`\n${word}`);
   if (text.split(' ').every(startsIndexedWord)) return query;
-  return convertRomaji(text, index.allText) ?? query.replace(UNFINISHED_SYLLABLE, '$1');
+  return convertRomaji(text, index.allText) ?? removeUnfinishedSyllable(query);
 }
 
 // An unknown word such as 腰痛 or 着てみる still matches through its kanji.
