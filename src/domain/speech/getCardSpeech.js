@@ -16,9 +16,8 @@ export function getCardSpeech({ blocks, languageCode }) {
   const isSpeakable = (line) => line.isBundled && line.languageCode === languageCode;
 
   function listSpokenLines({ label, lines }) {
-    const valueLines = lines.filter(isPrimary).filter(isSpeakable);
-    const labelLines = label.filter(isPrimary).filter(isSpeakable);
-    return valueLines.length > 0 ? [...labelLines, ...valueLines] : [];
+    const valueLines = lines.filter(isSpeakable);
+    return valueLines.length > 0 ? [...label.filter(isSpeakable), ...valueLines] : [];
   }
 
   return {

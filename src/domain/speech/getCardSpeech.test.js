@@ -1,3 +1,5 @@
+import { buildDietProfile, buildTrip } from '../../../dev/fixtures/factories';
+import { buildAllergyCard } from '../cards/buildAllergyCard';
 import {
   createBlock,
   createBundledLines,
@@ -31,6 +33,12 @@ describe('getCardSpeech', () => {
     ['untranslated', createLines(undefined)],
   ])('omits a %s value together with its label', (description, lines) => {
     expect(getFrenchSpeech(createBlock('field', lines, createLines('Nom'))).text).toBe('');
+  });
+
+  it('speaks the foods that a group of allergens includes', () => {
+    const card = buildAllergyCard(buildTrip(), buildDietProfile({ items: ['shellfish'] }), 'en');
+
+    expect(getCardSpeech(card).text).toContain('including squid');
   });
 
   it('reports that typed text was omitted', () => {
