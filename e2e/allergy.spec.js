@@ -70,6 +70,16 @@ for (const [orientation, viewport] of Object.entries(VIEWPORTS)) {
       expect(await page.getByTestId('card').evaluate(listUnreadableWords)).toEqual([]);
     });
 
+    test('counts in the scroll cue the items below the screen', async ({ page }) => {
+      const scrollCue = page.getByRole('button', { name: getScrollHint('fr') });
+      const item = page.getByTestId('card').getByText(ITEM_NAMES.at(-3), { exact: true });
+
+      // This leaves the item under the cue.
+      await item.evaluate((element) => element.scrollIntoView({ block: 'end' }));
+
+      await expect(scrollCue).toHaveText(/\+3$/);
+    });
+
     test('shows the scroll cue until the end of the card', async ({ app, page }) => {
       const scrollCue = page.getByRole('button', { name: getScrollHint('fr') });
       await expect(scrollCue).toBeInViewport({ ratio: 1 });

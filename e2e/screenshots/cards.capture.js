@@ -1,14 +1,15 @@
+import { getInterfaceName } from '../../src/data/getInterfaceName';
+import { getLanguage, LANGUAGE_CODES } from '../../src/data/languages';
+import { openCards, openFirstAllergyCard } from '../allergyActions';
 import { test } from './captureTest';
 
 async function openCard(app, sample, kind) {
-  await app.openPreview({ sample });
-  await app.pressButton(new RegExp(`^${app.t('home.cards')}$`));
+  await openCards(app, sample);
   await app.pressButton(new RegExp(`^${app.t(`cards.kinds.${kind}`)} `));
 }
 
 test('card list', async ({ app, captureScreen }) => {
-  await app.openPreview({ sample: 'paris' });
-  await app.pressButton(new RegExp(`^${app.t('home.cards')}$`));
+  await openCards(app, 'paris');
   await captureScreen('cards');
   await app.pressButton(`${app.t('common.language')}: `);
   await captureScreen('cards-language-sheet');
@@ -41,3 +42,41 @@ test('destination card with the longest text', async ({ app, captureScreen }) =>
   await app.pressButton(app.t('common.close'));
   await captureScreen('cards-long-text');
 });
+
+for (const [sample, kind] of [
+  ['paris', 'stayDestination'],
+  ['paris', 'airportDestination'],
+  ['bangkok', 'stayDestination'],
+]) {
+  test(`${kind} card of the ${sample} trip`, async ({ app, captureScreen }) => {
+    await openCard(app, sample, kind);
+    await captureScreen(`show-${kind}-${sample}`);
+  });
+}
+
+const LANDSCAPE_CARD_OPENERS = {
+  destination: (app) => openCard(app, 'paris', 'placeDestination'),
+  async allergy(app, page) {
+    await openCards(app, 'bangkok');
+    await openFirstAllergyCard(app, page);
+  },
+};
+
+for (const [type, openLandscapeCard] of Object.entries(LANDSCAPE_CARD_OPENERS)) {
+  test(`${type} card in landscape in every language`, async ({
+    app,
+    captureScreen,
+    interfaceLanguage,
+    page,
+    viewport,
+  }) => {
+    await openLandscapeCard(app, page);
+    await page.setViewportSize({ width: viewport.height, height: viewport.width });
+    for (const code of LANGUAGE_CODES) {
+      const name = getInterfaceName(getLanguage(code), interfaceLanguage);
+      await app.pressButton(`${app.t('common.language')}: `);
+      await app.pressByRole('radio', name);
+      await captureScreen(`landscape-${type}-${code}`);
+    }
+  });
+}

@@ -5,7 +5,10 @@ import { useCallback } from 'react';
 export function useShowCard() {
   const navigation = useNavigation();
   return useCallback(
-    (cardRef, languageCode) => navigation.navigate('ShowMode', { cardRef, languageCode }),
+    (cardRef, languageCode) => {
+      // The first press of a double tap takes the focus away, so the second opens nothing.
+      if (navigation.isFocused()) navigation.push('ShowMode', { cardRef, languageCode });
+    },
     [navigation],
   );
 }

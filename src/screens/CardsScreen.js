@@ -24,6 +24,12 @@ function groupByType(cards) {
   return types.map((type) => ({ key: type, data: cards.filter((card) => card.type === type) }));
 }
 
+/** Returns the language of every card in `sections`, or null if they have several. */
+function findSharedLanguage(sections) {
+  const codes = new Set(sections.flatMap(({ data }) => data.map((card) => card.languageCode)));
+  return codes.size === 1 ? getLanguage([...codes][0]) : null;
+}
+
 export function CardsScreen() {
   const { t, i18n } = useTranslation();
   const trip = useActiveTrip();
@@ -36,8 +42,9 @@ export function CardsScreen() {
     () => (trip ? groupByType(buildCards(trip, languageCode, countryCode)) : []),
     [trip, languageCode, countryCode],
   );
-  const languageName = languageCode
-    ? getInterfaceName(getLanguage(languageCode), i18n.language)
+  const sharedLanguage = findSharedLanguage(sections);
+  const languageName = sharedLanguage
+    ? getInterfaceName(sharedLanguage, i18n.language)
     : t('cards.localLanguage');
 
   return (

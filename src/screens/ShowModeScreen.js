@@ -18,7 +18,7 @@ export function ShowModeScreen({ navigation, route }) {
   const { t } = useTranslation();
   const trip = useActiveTrip();
   const isFocused = useIsFocused();
-  const { isLandscape, areControlsIconOnly, heroArea } = useShowModeLayout();
+  const { isLandscape, areControlsIconOnly } = useShowModeLayout();
   const [isGlossVisible, setIsGlossVisible] = useState(false);
   const [isTurned, setIsTurned] = useState(false);
   const card = useMemo(() => buildCard(trip, cardRef, languageCode), [trip, cardRef, languageCode]);
@@ -30,7 +30,7 @@ export function ShowModeScreen({ navigation, route }) {
 
   if (!card) return null;
 
-  const viewProps = { card, heroArea, isGlossVisible, isTurned };
+  const viewProps = { card, isGlossVisible, isTurned };
   return (
     <ShowModeFrame
       isLandscape={isLandscape}
@@ -61,10 +61,11 @@ export function ShowModeScreen({ navigation, route }) {
         </>
       }
     >
+      {/* Another language means another reader, so the key returns the card to its top. */}
       {card.type === 'phrase' ? (
-        <PhraseCardView key={card.id} {...viewProps} />
+        <PhraseCardView key={card.languageCode} {...viewProps} />
       ) : (
-        <CardView {...viewProps}>
+        <CardView key={card.languageCode} {...viewProps} isCentered={card.type === 'destination'}>
           {card.type === 'allergy' && card.isSevere && <ReactionHelpLink allergyCard={card} />}
         </CardView>
       )}

@@ -1,8 +1,14 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildPlace, buildStay, buildTrip } from '../../dev/fixtures/factories';
+import { buildDietProfile, buildPlace, buildStay, buildTrip } from '../../dev/fixtures/factories';
 import { renderApp } from '../renderApp';
-import { enterText, pressButton, pressByRole, selectRadio } from '../userActions';
+import {
+  enterText,
+  pressButton,
+  pressByRole,
+  selectRadio,
+  waitForTransition,
+} from '../userActions';
 
 const tripWithStay = buildTrip({ stays: [buildStay({ name: 'Hôtel des Lilas' })] });
 
@@ -20,6 +26,12 @@ describe('card text', () => {
     expect(screen.getByTestId('card')).toHaveTextContent(/7 jours7 days/);
   });
 
+  it('prints a word once when its English is the same', async () => {
+    await openCard('Immigration', buildTrip({ purpose: 'transit' }));
+
+    expect(screen.getAllByText('Transit')).toHaveLength(1);
+  });
+
   it('switches to the chosen language', async () => {
     await openCard('Immigration');
 
@@ -27,6 +39,24 @@ describe('card text', () => {
     await selectRadio('Korean');
 
     expect(screen.getByText('관광')).toBeOnTheScreen();
+  });
+
+  it('switches to English with one tap', async () => {
+    await openCard('Immigration');
+
+    await selectRadio('English');
+
+    expect(screen.getByTestId('card')).not.toHaveTextContent(/jours/);
+  });
+
+  it('keeps a language from the sheet one tap away', async () => {
+    await openCard('Immigration');
+    await pressButton('Language: French');
+    await selectRadio('Korean');
+
+    await selectRadio('English');
+
+    expect(screen.getByRole('radio', { name: 'Korean' })).not.toBeChecked();
   });
 
   it('shows the Japanese gloss only on request', async () => {
@@ -56,6 +86,36 @@ describe('card text', () => {
     );
 
     expect(screen.getByText('直走')).toHaveStyle({ fontFamily: 'NotoSansSC-SemiBold' });
+  });
+});
+
+describe('the card list', () => {
+  it.each([
+    ['FR', 'Language: French'],
+    ['IT', 'Language: Local language'],
+  ])('with a stay in %s has the picker "%s"', async (countryCode, expectedName) => {
+    await renderApp({ trips: [buildTrip({ stays: [buildStay({ countryCode })] })] });
+
+    await pressButton('Cards');
+
+    expect(screen.getByRole('button', { name: expectedName })).toBeOnTheScreen();
+  });
+});
+
+describe('a link to another card', () => {
+  it('opens it once on a double tap', async () => {
+    const dietProfiles = [buildDietProfile({ items: ['egg'], severity: 'severe' })];
+    await openCard(/^Allergy/, buildTrip({ dietProfiles }));
+    const link = screen.getByRole('button', { name: /reaction/ });
+
+    await act(async () => {
+      fireEvent.press(link);
+      fireEvent.press(link);
+    });
+    await waitForTransition();
+    await pressButton('Close');
+
+    expect(screen.getByRole('button', { name: /reaction/ })).toBeOnTheScreen();
   });
 });
 

@@ -10,6 +10,7 @@ import { dietProfileSchema } from '../../domain/schemas/dietProfileSchema';
 import { useCurrentCountryCode } from '../../hooks/useCurrentCountryCode';
 import { useActiveTrip } from '../../hooks/useStores';
 import { cardColors, radii, spacing } from '../../styles/tokens';
+import { getPreviewSizes } from '../cards/blockSizes';
 import { CardBlock } from '../cards/CardBlock';
 import { FieldFrame } from '../forms/FieldFrame';
 
@@ -25,7 +26,7 @@ const GlossCard = memo(function GlossCardView({ formValues }) {
     <FieldFrame label={t('allergy.preview')} hint={t('allergy.previewHint')}>
       <View style={styles.card}>
         {listGlossBlocks(card).map((block, index) => (
-          <CardBlock key={index} block={block} isCompact />
+          <CardBlock key={index} block={block} sizes={getPreviewSizes(block)} isCompact />
         ))}
       </View>
     </FieldFrame>

@@ -1,31 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
+import { omitRepeatedTranslations } from '../../domain/cards/cardModel';
+import { MAX_CARD_FONT_SCALE } from '../../hooks/useShowModeLayout';
 import { cardColors, radii, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { CardLine } from './CardLine';
-import { chooseFontSize } from './chooseFontSize';
 
-const REGULAR_SIZES = {
-  fontSizes: { alert: 22, request: 22, statement: 27, field: 27, item: 30, note: 20 },
-  iconSize: 36,
-};
-// On a 320 pt screen, "Macadamianoten" still fits one line beside its icon.
-const NARROW_SIZES = {
-  fontSizes: { ...REGULAR_SIZES.fontSizes, alert: 20, statement: 23, item: 27, note: 18 },
-  iconSize: 28,
-};
-const COMPACT_SIZES = {
-  fontSizes: { alert: 17, statement: 17, field: 20, item: 20, note: 14 },
-  iconSize: 24,
-};
-const MIN_REGULAR_WIDTH = 305;
 const SPACIOUS_BLOCK_TYPES = ['statement', 'item', 'note'];
-
-function chooseSizes(isCompact, heroArea) {
-  if (isCompact) return COMPACT_SIZES;
-  return heroArea.width < MIN_REGULAR_WIDTH ? NARROW_SIZES : REGULAR_SIZES;
-}
 
 // A severe item and an avoided one differ in shape as well as in colour.
 function getIconProps({ type, isSevere }) {
@@ -57,6 +39,7 @@ function BlockLabel({ lines, isSevere }) {
           fontSize={15}
           color={getLabelColor(role, isSevere)}
           languageCode={languageCode}
+          maxFontSizeMultiplier={MAX_CARD_FONT_SCALE}
         >
           {role === 'primary' ? text : `/ ${text}`}
         </AppText>
@@ -65,18 +48,13 @@ function BlockLabel({ lines, isSevere }) {
   );
 }
 
-/**
- * Draws one block of the card model. `heroArea` is the size that a hero's first line may fill.
- * `isCompact` draws a block of an allergy card small, for the editor, and needs no `heroArea`.
- */
-export function CardBlock({ block, heroArea, hasDivider, isGlossVisible, isCompact = false }) {
+/** Draws one block of the card model at `sizes`, which are from blockSizes.js. */
+export function CardBlock({ block, sizes, hasDivider, isGlossVisible, isCompact = false }) {
   const { type, label, lines, isSevere } = block;
-  const { fontSizes, iconSize } = chooseSizes(isCompact, heroArea);
   const iconProps = getIconProps(block);
   const isSpacious = !isCompact && SPACIOUS_BLOCK_TYPES.includes(type);
-  const isVisible = (line) => isGlossVisible || line.role !== 'gloss';
-  const primaryFontSize =
-    type === 'hero' ? chooseFontSize(lines[0].text ?? '', heroArea) : fontSizes[type];
+  const listVisibleLines = (allLines) =>
+    omitRepeatedTranslations(allLines).filter((line) => isGlossVisible || line.role !== 'gloss');
 
   return (
     <View
@@ -87,19 +65,14 @@ export function CardBlock({ block, heroArea, hasDivider, isGlossVisible, isCompa
         type === 'alert' && styles.alert,
       ]}
     >
-      {label.length > 0 && <BlockLabel lines={label.filter(isVisible)} isSevere={isSevere} />}
+      {label.length > 0 && <BlockLabel lines={listVisibleLines(label)} isSevere={isSevere} />}
       <View style={styles.row}>
         {iconProps && (
-          <Icon size={iconSize} style={type === 'item' && styles.itemIcon} {...iconProps} />
+          <Icon size={sizes.icon} style={type === 'item' && styles.itemIcon} {...iconProps} />
         )}
         <View style={styles.lines}>
-          {lines.filter(isVisible).map((line, index) => (
-            <CardLine
-              key={index}
-              line={line}
-              primaryFontSize={primaryFontSize}
-              color={getLineColor(type, line.role)}
-            />
+          {listVisibleLines(lines).map((line, index) => (
+            <CardLine key={index} line={line} sizes={sizes} color={getLineColor(type, line.role)} />
           ))}
         </View>
       </View>

@@ -1,22 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
+import { MAX_CARD_FONT_SCALE } from '../../hooks/useShowModeLayout';
 import { cardColors } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { FieldLink } from './FieldLink';
 
-const MIN_SECONDARY_FONT_SIZE = 22;
-const SECONDARY_SCALE = 0.5;
-
-function getTextProps(role, primaryFontSize) {
+function getTextProps(role, sizes) {
   switch (role) {
     case 'primary':
-      return { variant: 'strong', fontSize: primaryFontSize, color: cardColors.text };
     case 'secondary':
-      return {
-        variant: 'strong',
-        fontSize: Math.max(MIN_SECONDARY_FONT_SIZE, primaryFontSize * SECONDARY_SCALE),
-        color: cardColors.text,
-      };
+      return { variant: 'strong', fontSize: sizes[role], color: cardColors.text };
     case 'gloss':
       return { fontSize: 15, color: cardColors.label };
     default:
@@ -25,21 +18,22 @@ function getTextProps(role, primaryFontSize) {
 }
 
 /** Draws one line of the card model. `color` replaces the colour of the line's role. */
-export function CardLine({ line, primaryFontSize, color }) {
+export function CardLine({ line, sizes, color }) {
   const { t } = useTranslation();
   const fieldName = line.fieldRef && t(`cards.fields.${line.fieldRef.name}`);
 
   if (line.role === 'missing')
     return <FieldLink label={t('cards.enterField', { fieldName })} fieldRef={line.fieldRef} />;
 
-  const textProps = getTextProps(line.role, primaryFontSize);
+  const textProps = getTextProps(line.role, sizes);
   return (
     <>
       <AppText
         {...textProps}
         color={color ?? textProps.color}
         languageCode={line.languageCode}
-        maxFontSizeMultiplier={1.5}
+        lineBreakStrategyIOS="hangul-word"
+        maxFontSizeMultiplier={MAX_CARD_FONT_SCALE}
       >
         {line.text}
       </AppText>

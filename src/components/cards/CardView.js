@@ -1,14 +1,15 @@
 import { StyleSheet, ScrollView, View } from 'react-native';
 
-import { getScrollHint } from '../../domain/cards/commonText';
 import { useScrollOverflow } from '../../hooks/useScrollOverflow';
-import { cardColors, radii, sizes, spacing } from '../../styles/tokens';
-import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
-import { Touchable } from '../common/Touchable';
+import { useShowModeLayout } from '../../hooks/useShowModeLayout';
+import { spacing } from '../../styles/tokens';
+import { chooseBlockSizes } from './blockSizes';
 import { CardBlock } from './CardBlock';
+import { SCROLL_CUE_HEIGHT, ScrollCue } from './ScrollCue';
 
 const UNDIVIDED_BLOCK_TYPES = ['alert', 'request'];
+// A food's name ends within this distance from the top of its block, even under a severity label.
+const FOOD_NAME_HEIGHT = 88;
 
 function hasDividerAbove(blocks, index) {
   return (
@@ -17,12 +18,17 @@ function hasDividerAbove(blocks, index) {
   );
 }
 
-/** Draws a whole card, with a cue in the card's language while more of it lies below. */
-export function CardView({ card, heroArea, isGlossVisible, isTurned, isCentered, children }) {
-  const { hasContentBelow, scrollToNextPage, scrollViewProps } = useScrollOverflow();
+/** Draws a whole card and then `children`, with a cue while more of them lies below. */
+export function CardView({ card, isGlossVisible, isTurned, isCentered, children }) {
+  const { cardArea, isLandscape } = useShowModeLayout();
+  const { hasContentBelow, reachedRowCount, setRowHeight, scrollToNextPage, scrollViewProps } =
+    useScrollOverflow({ cueHeight: SCROLL_CUE_HEIGHT, rowHeadHeight: FOOD_NAME_HEIGHT });
 
   return (
-    <View testID="card" style={[styles.container, isTurned && styles.turned]}>
+    <View
+      testID="card"
+      style={[styles.container, isLandscape && styles.landscape, isTurned && styles.turned]}
+    >
       <ScrollView
         {...scrollViewProps}
         persistentScrollbar
@@ -31,28 +37,26 @@ export function CardView({ card, heroArea, isGlossVisible, isTurned, isCentered,
         contentContainerStyle={[styles.content, isCentered && styles.centered]}
       >
         {card.blocks.map((block, index) => (
-          <CardBlock
+          <View
             key={index}
-            block={block}
-            heroArea={heroArea}
-            hasDivider={hasDividerAbove(card.blocks, index)}
-            isGlossVisible={isGlossVisible}
-          />
+            onLayout={({ nativeEvent }) => setRowHeight(index, nativeEvent.layout.height)}
+          >
+            <CardBlock
+              block={block}
+              sizes={chooseBlockSizes(block, card, cardArea)}
+              hasDivider={hasDividerAbove(card.blocks, index)}
+              isGlossVisible={isGlossVisible}
+            />
+          </View>
         ))}
         {children}
       </ScrollView>
       {hasContentBelow && (
-        <Touchable style={styles.scrollCue} onPress={scrollToNextPage}>
-          <Icon name="arrow-down" size={18} color={cardColors.background} />
-          <AppText
-            variant="strong"
-            color={cardColors.background}
-            languageCode={card.languageCode}
-            maxFontSizeMultiplier={1.5}
-          >
-            {getScrollHint(card.languageCode)}
-          </AppText>
-        </Touchable>
+        <ScrollCue
+          languageCode={card.languageCode}
+          blocksBelow={card.blocks.slice(reachedRowCount)}
+          onPress={scrollToNextPage}
+        />
       )}
     </View>
   );
@@ -60,19 +64,8 @@ export function CardView({ card, heroArea, isGlossVisible, isTurned, isCentered,
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  landscape: { marginVertical: spacing.xs },
   turned: { transform: [{ rotate: '180deg' }] },
   content: { paddingHorizontal: spacing.xl, paddingVertical: spacing.xs },
   centered: { flexGrow: 1, justifyContent: 'center' },
-  scrollCue: {
-    position: 'absolute',
-    right: spacing.lg,
-    bottom: spacing.xs,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.lg,
-    borderRadius: radii.pill,
-    backgroundColor: cardColors.label,
-  },
 });

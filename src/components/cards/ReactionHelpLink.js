@@ -1,14 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useShowCard } from '../../hooks/useShowCard';
 import { spacing } from '../../styles/tokens';
 import { Button } from '../common/Button';
 
 /** Opens the card that asks for an ambulance for the person of a severe `allergyCard`. */
 export function ReactionHelpLink({ allergyCard }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const showCard = useShowCard();
   const { ref, countryCode, languageCode } = allergyCard;
   const cardRef = { kind: 'help', topic: 'allergicReaction', countryCode, rowId: ref.rowId };
 
@@ -18,7 +18,7 @@ export function ReactionHelpLink({ allergyCard }) {
       icon="medkit"
       label={t('showMode.reactionHelp')}
       style={styles.link}
-      onPress={() => navigation.push('ShowMode', { cardRef, languageCode })}
+      onPress={() => showCard(cardRef, languageCode)}
     />
   );
 }

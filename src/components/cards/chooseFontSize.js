@@ -1,32 +1,48 @@
-const FONT_SIZE_STEPS = [92, 72, 56, 46, 38, 32, 27];
-const MAX_LINE_COUNT = 3;
-const LINE_HEIGHT_RATIO = 1.45;
+import { getTypeface } from '../../styles/fonts';
+
+const FONT_SIZE_STEPS = [92, 80, 68, 62, 56, 50, 44, 38, 32, 27];
+const MAX_LINE_COUNT = 5;
 const FULL_WIDTH_CHARACTERS = /[\u2E80-\uD7A3\uFF00-\uFF60]/g;
 const THAI_COMBINING_MARKS = /[\u0E31\u0E34-\u0E3A\u0E47-\u0E4E]/g;
-// Chinese, Korean and Thai wrap without spaces, so only Latin words must fit on one line.
-const WORD_SEPARATORS = /[\s\-\u0E00-\u0E7F\u2E80-\uD7A3]+/;
+// Chinese, Korean and Thai wrap without spaces, so a run as long as a short name counts as a word.
+const WORDS =
+  /[\u2E80-\uD7A3\uFF00-\uFF60]{1,5}|[\u0E00-\u0E7F]{1,7}|[^\s\-\u0E00-\u0E7F\u2E80-\uD7A3]+-?/g;
 const NARROW_CHARACTER_WIDTH_EM = 0.64;
+const SPACE_WIDTH_EM = 0.26;
 
-function estimateWidthInEm(text) {
-  const spacingText = text.replace(THAI_COMBINING_MARKS, '');
-  const narrowCount = spacingText.replace(FULL_WIDTH_CHARACTERS, '').length;
-  return spacingText.length - narrowCount + narrowCount * NARROW_CHARACTER_WIDTH_EM;
+function estimateWidthInEm(word) {
+  const narrowCount = word.replace(FULL_WIDTH_CHARACTERS, '').length;
+  return word.length - narrowCount + narrowCount * NARROW_CHARACTER_WIDTH_EM;
+}
+
+function countWrappedLines(wordWidthsEm, lineWidthEm) {
+  let lineCount = 1;
+  let offsetEm = 0;
+  for (const wordWidthEm of wordWidthsEm) {
+    if (offsetEm + wordWidthEm > lineWidthEm) {
+      lineCount += 1;
+      offsetEm = 0;
+    }
+    offsetEm += wordWidthEm + SPACE_WIDTH_EM;
+  }
+  return lineCount;
 }
 
 /**
- * Returns the largest step at which `text` should fit `width` by `height` without splitting a word.
- * Longer text takes the smallest step and scrolls; adjustsFontSizeToFit would shrink it to 4 pt.
+ * Returns the largest step at which a card line should fit `width` by `height` without splitting a
+ * word. Longer text takes the smallest step and scrolls; adjustsFontSizeToFit would shrink it to 4 pt.
  */
-export function chooseFontSize(text, { width, height }) {
-  const textWidthEm = estimateWidthInEm(text);
-  const longestWordEm = Math.max(...text.split(WORD_SEPARATORS).map(estimateWidthInEm));
+export function chooseFontSize({ text = '', languageCode }, { width, height }) {
+  const words = text.replace(THAI_COMBINING_MARKS, '').match(WORDS) ?? [];
+  const wordWidthsEm = words.map(estimateWidthInEm);
+  const { lineHeightRatio } = getTypeface(languageCode);
 
   function fitsArea(fontSize) {
-    const lineCount = Math.ceil(textWidthEm / Math.floor(width / fontSize));
+    const lineCount = countWrappedLines(wordWidthsEm, width / fontSize);
     return (
-      longestWordEm * fontSize <= width &&
+      Math.max(...wordWidthsEm) * fontSize <= width &&
       lineCount <= MAX_LINE_COUNT &&
-      lineCount * fontSize * LINE_HEIGHT_RATIO <= height
+      lineCount * fontSize * lineHeightRatio <= height
     );
   }
 

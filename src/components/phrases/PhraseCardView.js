@@ -1,33 +1,34 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useShowCard } from '../../hooks/useShowCard';
+import { MAX_CARD_FONT_SCALE, useShowModeLayout } from '../../hooks/useShowModeLayout';
 import { cardColors, spacing } from '../../styles/tokens';
 import { CardView } from '../cards/CardView';
 import { AppText } from '../common/AppText';
 import { ReplyOption } from './ReplyOption';
 import { TravellerPanel } from './TravellerPanel';
 
-const HERO_HEIGHT_SCALES = { withReplies: 0.7, alone: 1.4 };
-
 /**
  * Draws a phrase card with its replies. The other person answers a "say" phrase, and the traveller
  * reads that answer in Japanese. The traveller answers a "hear" phrase, which opens that reply's card.
  */
-export function PhraseCardView({ card, heroArea, isGlossVisible, isTurned }) {
+export function PhraseCardView({ card, isGlossVisible, isTurned }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const showCard = useShowCard();
+  const { isLandscape } = useShowModeLayout();
   const [selectedReply, setSelectedReply] = useState(null);
   const { phrase, replies, languageCode } = card;
   const isTravellerReplying = phrase.kind === 'hear';
   const hasReplies = replies.length > 0;
-  const heroHeight = heroArea.height * HERO_HEIGHT_SCALES[hasReplies ? 'withReplies' : 'alone'];
+  // In landscape the replies need the whole height.
+  const isPanelBeside = isLandscape && hasReplies;
 
   function getOptionProps(reply) {
     if (isTravellerReplying) {
       const cardRef = { ...card.ref, phraseId: reply.id };
-      return { onPress: () => navigation.push('ShowMode', { cardRef, languageCode }) };
+      return { onPress: () => showCard(cardRef, languageCode) };
     }
     return {
       role: 'radio',
@@ -37,10 +38,9 @@ export function PhraseCardView({ card, heroArea, isGlossVisible, isTurned }) {
   }
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isPanelBeside && styles.row]}>
       <CardView
         card={card}
-        heroArea={{ ...heroArea, height: heroHeight }}
         isGlossVisible={isGlossVisible}
         isTurned={isTurned}
         isCentered={!hasReplies}
@@ -51,7 +51,7 @@ export function PhraseCardView({ card, heroArea, isGlossVisible, isTurned }) {
               variant="strong"
               color={cardColors.label}
               languageCode={isTravellerReplying ? undefined : languageCode}
-              maxFontSizeMultiplier={1.5}
+              maxFontSizeMultiplier={MAX_CARD_FONT_SCALE}
             >
               {isTravellerReplying ? t('phrases.chooseReply') : card.replyPrompt}
             </AppText>
@@ -68,13 +68,19 @@ export function PhraseCardView({ card, heroArea, isGlossVisible, isTurned }) {
           </View>
         )}
       </CardView>
-      <TravellerPanel phrase={phrase} languageCode={languageCode} reply={selectedReply} />
+      <TravellerPanel
+        phrase={phrase}
+        languageCode={languageCode}
+        reply={selectedReply}
+        isBeside={isPanelBeside}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  row: { flexDirection: 'row' },
   replies: {
     gap: spacing.sm,
     marginTop: spacing.sm,

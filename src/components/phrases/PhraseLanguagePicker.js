@@ -3,18 +3,21 @@ import { useTranslation } from 'react-i18next';
 
 import { getInterfaceName } from '../../data/getInterfaceName';
 import { getLanguage } from '../../data/languages';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { LanguageSheet } from '../common/LanguageSheet';
 import { PickerPill } from '../common/PickerPill';
 
 export function PhraseLanguagePicker({ countryCode, languageCode, onSelect }) {
   const { t, i18n } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isNarrow = useIsNarrow();
+  const language = getLanguage(languageCode);
 
   return (
     <>
       <PickerPill
         label={t('common.language')}
-        valueText={getInterfaceName(getLanguage(languageCode), i18n.language)}
+        valueText={getInterfaceName(isNarrow ? language.abbreviation : language, i18n.language)}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (

@@ -1,19 +1,19 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { useShowModeLayout } from '../../hooks/useShowModeLayout';
 import { cardColors, radii, sizes, spacing } from '../../styles/tokens';
 import { CardLine } from '../cards/CardLine';
 import { Touchable } from '../common/Touchable';
 
-const REPLY_FONT_SIZE = 22;
-// A lower window drops the English lines, because a reply below the fold is rarely chosen.
-const MIN_HEIGHT_FOR_TRANSLATION = 700;
+const LINE_SIZES = { primary: 22 };
 
 /** A large tappable reply on a phrase card. */
 export function ReplyOption({ lines, isGlossVisible, isSelected, ...pressableProps }) {
-  const { height } = useWindowDimensions();
+  const { isHeightCompact } = useShowModeLayout();
   const visibilityByRole = {
     primary: true,
-    translation: height >= MIN_HEIGHT_FOR_TRANSLATION,
+    // Without the English lines more replies fit, and one below the fold is rarely chosen.
+    translation: !isHeightCompact,
     gloss: isGlossVisible,
   };
   const visibleLines = lines.filter((line) => visibilityByRole[line.role]);
@@ -28,7 +28,7 @@ export function ReplyOption({ lines, isGlossVisible, isSelected, ...pressablePro
         <CardLine
           key={line.role}
           line={line}
-          primaryFontSize={REPLY_FONT_SIZE}
+          sizes={LINE_SIZES}
           color={isSelected ? cardColors.background : undefined}
         />
       ))}

@@ -1,6 +1,6 @@
 import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { SCENES } from '../../data/phrases';
@@ -8,18 +8,17 @@ import { FAVORITES_SCENE } from '../../hooks/useListedPhrases';
 import { spacing } from '../../styles/tokens';
 import { Chip } from '../common/Chip';
 
-// The selected chip scrolls to this offset, which brings its neighbours into view.
-const SELECTED_CHIP_INSET = 120;
-
 /** While `isHidden`, the chips collapse but stay mounted, which keeps their scroll offset. */
 export const SceneChips = memo(function SceneChips({ isHidden, selectedScene, onSelect }) {
   const { t } = useTranslation();
   const shouldReduceMotion = useReducedMotion();
+  const { width: windowWidth } = useWindowDimensions();
   const scrollViewRef = useRef(null);
-  const chipOffsetsRef = useRef(new Map());
+  const chipCentersRef = useRef(new Map());
 
   function selectScene(scene) {
-    const x = Math.max(0, chipOffsetsRef.current.get(scene) - SELECTED_CHIP_INSET);
+    // Centring the selected chip brings both of its neighbours into view.
+    const x = Math.max(0, chipCentersRef.current.get(scene) - windowWidth / 2);
     scrollViewRef.current.scrollTo({ x, animated: !shouldReduceMotion });
     onSelect(scene);
   }
@@ -42,7 +41,9 @@ export const SceneChips = memo(function SceneChips({ isHidden, selectedScene, on
             icon={scene === FAVORITES_SCENE ? 'star' : undefined}
             isSelected={scene === selectedScene}
             disabled={isHidden}
-            onLayout={({ nativeEvent }) => chipOffsetsRef.current.set(scene, nativeEvent.layout.x)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              chipCentersRef.current.set(scene, layout.x + layout.width / 2)
+            }
             onPress={() => selectScene(scene)}
           />
         ))}

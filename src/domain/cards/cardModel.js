@@ -39,6 +39,14 @@ export function createCard({ ref, blocks, ...properties }) {
   };
 }
 
+/** Drops a translation that reads the same as an earlier line, as "Transit" does in French. */
+export function omitRepeatedTranslations(lines) {
+  return lines.filter(
+    ({ role, text }, index) =>
+      role !== 'translation' || lines.findIndex((line) => line.text === text) === index,
+  );
+}
+
 export function createBlock(type, lines, label = []) {
   return { type, label, lines };
 }

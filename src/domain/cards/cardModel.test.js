@@ -1,4 +1,4 @@
-import { createBundledLines } from './cardModel';
+import { createBundledLines, omitRepeatedTranslations } from './cardModel';
 
 const TEXTS = { ja: '卵', en: 'Egg', fr: 'Œuf' };
 
@@ -29,6 +29,17 @@ describe('createBundledLines', () => {
     expect(listRolesAndTexts('th')).toEqual([
       ['primary', 'Egg'],
       ['gloss', '卵'],
+    ]);
+  });
+});
+
+describe('omitRepeatedTranslations', () => {
+  it('omits an English line that repeats the text', () => {
+    const lines = createBundledLines('fr', (code) => (code === 'ja' ? '乗り継ぎ' : 'Transit'));
+
+    expect(omitRepeatedTranslations(lines).map(({ text }) => text)).toEqual([
+      'Transit',
+      '乗り継ぎ',
     ]);
   });
 });
