@@ -9,3 +9,10 @@ export async function chooseBackupFile(app, page, file) {
   await app.pressButton(app.t('backup.import.start'));
   await (await fileChooserPromise).setFiles(file);
 }
+
+/** Exports from the Backup screen and returns the path of the downloaded file. */
+export async function exportBackupFile(app, page) {
+  const downloadPromise = page.waitForEvent('download');
+  await app.pressButton(app.t('backup.export.start'));
+  return (await downloadPromise).path();
+}

@@ -2,12 +2,14 @@ import { expect } from '@playwright/test';
 
 import { SPECIMEN_FIELDS } from '../../dev/fixtures/specimenPassport';
 import labels from '../../src/data/passportLabels.json';
+import { pressExactButton } from '../editorActions';
+import { openTool } from '../toolActions';
 import { test as captureTest } from './captureTest';
 
 const test = captureTest.extend({
   passport: async ({ app, page, interfaceLanguage }, provideFixture) => {
     const getLabel = (name) => labels[name][interfaceLanguage];
-    const pressKey = (key) => app.pressButton(new RegExp(`^${app.t(key)}$`));
+    const pressKey = (key) => pressExactButton(app, key);
 
     await provideFixture({
       getLabel,
@@ -15,8 +17,7 @@ const test = captureTest.extend({
 
       async openPassport(parameters) {
         await app.openPreview(parameters);
-        await app.openTab('Tools');
-        await app.pressButton(app.t('tools.passport'));
+        await openTool(app, 'tools.passport');
       },
 
       async fillEditor(changes) {

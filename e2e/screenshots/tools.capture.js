@@ -2,26 +2,15 @@ import { expect } from '@playwright/test';
 
 import { getCountry } from '../../src/data/countries';
 import { getInterfaceName } from '../../src/data/getInterfaceName';
+import { pickOption, pressExactButton } from '../editorActions';
+import { openTool, pressKeys, saveRate } from '../toolActions';
 import { test } from './captureTest';
 
-const matchExactly = (text) => new RegExp(`^${text}$`);
-
-async function openTool(app, titleKey, parameters) {
-  await app.openPreview(parameters);
-  await app.openTab('Tools');
-  await app.pressButton(new RegExp(`^${app.t(titleKey)} `));
-}
-
-async function saveRate(app, text) {
-  await app.enterText(app.t('converter.rateLabel'), text);
-  await app.pressButton(matchExactly(app.t('common.save')));
-}
-
-async function selectCountry(app, countryCode, interfaceLanguage) {
-  await app.pressButton(`${app.t('emergency.country')}: `);
-  await app.pressByRole(
-    'radio',
-    matchExactly(getInterfaceName(getCountry(countryCode), interfaceLanguage)),
+function selectCountry(app, countryCode, interfaceLanguage) {
+  return pickOption(
+    app,
+    'emergency.country',
+    getInterfaceName(getCountry(countryCode), interfaceLanguage),
   );
 }
 
@@ -29,7 +18,7 @@ test('tools without a trip', async ({ app, captureScreen, interfaceLanguage }) =
   await app.openPreview({ calling: 'unavailable' });
   await app.openTab('Tools');
   await captureScreen('tools-no-trip');
-  await app.pressButton(matchExactly(app.t('common.emergency')));
+  await pressExactButton(app, 'common.emergency');
   await captureScreen('emergency-country-prompt');
   await app.pressButton(getInterfaceName(getCountry('KR'), interfaceLanguage));
   await captureScreen('emergency');
@@ -38,12 +27,13 @@ test('tools without a trip', async ({ app, captureScreen, interfaceLanguage }) =
 });
 
 test('converter', async ({ app, captureScreen, page }) => {
-  await openTool(app, 'tools.converter', { sample: 'paris', clipboard: '₩35,000' });
+  await app.openPreview({ sample: 'paris', clipboard: '₩35,000' });
+  await openTool(app, 'tools.converter');
   await captureScreen('converter-empty');
   await app.pressButton(`${app.t('converter.currency')}: `);
   await captureScreen('converter-currency-sheet');
   await app.pressButton(app.t('common.close'));
-  for (const digit of '9876543210') await app.pressButton(matchExactly(digit));
+  await pressKeys(app, '9876543210');
   await captureScreen('converter-longest-amount');
   await app.pressButton(app.t('converter.paste'));
   await captureScreen('converter');
@@ -53,7 +43,8 @@ test('converter', async ({ app, captureScreen, page }) => {
 });
 
 test('rate editor', async ({ app, captureScreen }) => {
-  await openTool(app, 'tools.converter', { clipboard: '₩35,000' });
+  await app.openPreview({ clipboard: '₩35,000' });
+  await openTool(app, 'tools.converter');
   await app.pressButton(app.t('converter.paste'));
   await app.pressButton(app.t('converter.editRate'));
   await saveRate(app, '0');
@@ -65,11 +56,12 @@ test('rate editor', async ({ app, captureScreen }) => {
 });
 
 test('emergency numbers', async ({ app, captureScreen, interfaceLanguage, page }) => {
-  await openTool(app, 'emergency.title', { sample: 'paris', calling: 'failing' });
+  await app.openPreview({ sample: 'paris', calling: 'failing' });
+  await openTool(app, 'emergency.title');
   await captureScreen('emergency-general-number');
   await app.pressButton(/ 17$/);
   await captureScreen('call-confirmation');
-  await app.pressButton(matchExactly(app.t('call.confirm')));
+  await pressExactButton(app, 'call.confirm');
   await captureScreen('call-failed');
   await app.pressButton(app.t('common.cancel'));
   await page.getByRole('button', { name: '+81' }).scrollIntoViewIfNeeded();
@@ -82,11 +74,24 @@ test('emergency numbers', async ({ app, captureScreen, interfaceLanguage, page }
   await captureScreen('call-unverified');
 });
 
+test('travel day', async ({ app, captureScreen, interfaceLanguage }) => {
+  await app.openPreview({
+    sample: 'shanghai',
+    now: '2027-05-05T23:00Z',
+    timeZone: 'Asia/Shanghai',
+  });
+  await pressExactButton(app, 'common.emergency');
+  await captureScreen('emergency-travel-day');
+  await app.pressByRole('radio', getInterfaceName(getCountry('CN'), interfaceLanguage));
+  await app.pressButton(app.t('lostPassport.title'));
+  await captureScreen('lost-passport-china');
+});
+
 test('help cards', async ({ app, captureScreen }) => {
   await app.openPreview({ sample: 'bangkok' });
   await app.openTab('Tools');
   await captureScreen('tools');
-  await app.pressButton(matchExactly(app.t('common.emergency')));
+  await pressExactButton(app, 'common.emergency');
   await captureScreen('emergency-thailand');
   await app.pressButton(app.t('helpCards.title'));
   await captureScreen('help-cards');
@@ -98,7 +103,8 @@ test('help cards', async ({ app, captureScreen }) => {
 });
 
 test('lost-passport guide', async ({ app, captureScreen, page }) => {
-  await openTool(app, 'emergency.title', { sample: 'paris' });
+  await app.openPreview({ sample: 'paris' });
+  await openTool(app, 'emergency.title');
   await app.pressButton(app.t('lostPassport.title'));
   await captureScreen('lost-passport');
   await app.pressButton(app.t('helpCards.topics.passportStolen'));

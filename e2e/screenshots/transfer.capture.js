@@ -2,6 +2,7 @@ import { bangkokTrip, parisTrip, shelvedTrips } from '../../dev/fixtures/sampleT
 import { buildLongTextTrip } from '../../dev/fixtures/stressTrips';
 import { buildBackupText, buildRateOverride, setValueAtPath } from '../../test/buildBackup';
 import { chooseBackupFile, openBackupScreen } from '../backupActions';
+import { openTool } from '../toolActions';
 import { test } from './captureTest';
 
 function createFile(text) {
@@ -78,8 +79,7 @@ const PAPER_COPY_STATES = {
 for (const [name, parameters] of Object.entries(PAPER_COPY_STATES)) {
   test(name, async ({ app, captureScreen }) => {
     await app.openPreview(parameters);
-    await app.openTab('Tools');
-    await app.pressButton(app.t('tools.paperCopy'));
+    await openTool(app, 'tools.paperCopy');
     await captureScreen(name);
   });
 }
