@@ -14,7 +14,13 @@ export function ValueTile({ label, value, valueVariant = 'header', onPress }) {
   const Container = onPress ? Touchable : View;
 
   return (
-    <Container accessible style={styles.tile} onPress={onPress}>
+    <Container
+      accessible
+      role={onPress ? 'button' : 'group'}
+      aria-label={`${label} ${value}`}
+      style={styles.tile}
+      onPress={onPress}
+    >
       <AppText variant="caption" color={colors.supportingText}>
         {label}
       </AppText>
