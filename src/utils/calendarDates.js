@@ -93,19 +93,38 @@ export function getWeekdayIndex(date) {
   return toLocalNoon(date).getDay();
 }
 
-/** Returns the wall-clock date-time of the instant `timestamp` in the IANA zone `timeZone`. */
+const WALL_CLOCK_OPTIONS = {
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+  hour: '2-digit',
+  minute: '2-digit',
+  hourCycle: 'h23',
+};
+// On Android, each new formatter scans the names of all time zones.
+const formattersByTimeZone = new Map();
+
+// The fixed locale keeps the Gregorian calendar on a phone that is set to Japanese eras.
+function createWallClockFormatter(timeZone) {
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...WALL_CLOCK_OPTIONS, timeZone });
+  } catch {
+    // A phone can give its zone a name that Intl rejects, such as GMT+09:00.
+    return new Intl.DateTimeFormat('en-US', WALL_CLOCK_OPTIONS);
+  }
+}
+
+/**
+ * Returns the wall-clock date-time of the instant `timestamp` in the IANA zone `timeZone`, or in
+ * the system's zone if `timeZone` is not a known name.
+ */
 export function toWallClock(timestamp, timeZone) {
-  const parts = new Intl.DateTimeFormat('en-US', {
-    timeZone,
-    year: 'numeric',
-    month: '2-digit',
-    day: '2-digit',
-    hour: '2-digit',
-    minute: '2-digit',
-    hourCycle: 'h23',
-  }).formatToParts(timestamp);
+  if (!formattersByTimeZone.has(timeZone))
+    formattersByTimeZone.set(timeZone, createWallClockFormatter(timeZone));
+  const parts = formattersByTimeZone.get(timeZone).formatToParts(timestamp);
   const { year, month, day, hour, minute } = Object.fromEntries(
     parts.map((part) => [part.type, part.value]),
   );
-  return `${year}-${month}-${day}T${hour}:${minute}`;
+  // Hermes on Android asks ICU for the hours 1 to 24 even under h23.
+  return `${year}-${month}-${day}T${padTwoDigits(Number(hour) % 24)}:${minute}`;
 }

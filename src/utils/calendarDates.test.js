@@ -64,6 +64,21 @@ describe('toWallClock', () => {
   ])('reads 15:05 UTC on 3 May in %s as %s', (timeZone, expectedDateTime) => {
     expect(toWallClock(Date.UTC(2027, 4, 3, 15, 5), timeZone)).toBe(expectedDateTime);
   });
+
+  it.each(['GMT+09:00', null])("uses the system's zone for the unknown name %s", (timeZone) => {
+    const timestamp = new Date(2027, 4, 3, 15, 5).getTime();
+
+    expect(toWallClock(timestamp, timeZone)).toBe('2027-05-03T15:05');
+  });
+
+  it('reads a formatted hour of 24 as 00', () => {
+    const valuesByType = { year: '2027', month: '05', day: '04', hour: '24', minute: '05' };
+    jest
+      .spyOn(Intl.DateTimeFormat.prototype, 'formatToParts')
+      .mockReturnValueOnce(Object.entries(valuesByType).map(([type, value]) => ({ type, value })));
+
+    expect(toWallClock(Date.UTC(2027, 4, 3, 15, 5), 'Asia/Tokyo')).toBe('2027-05-04T00:05');
+  });
 });
 
 it.each([
