@@ -17,40 +17,52 @@ const ORIENTATION_LOCKS = {
   any: OrientationLock.DEFAULT,
 };
 
-async function setCaptureProtected(isProtected) {
-  if (isProtected) await ScreenCapture.preventScreenCaptureAsync();
-  else await ScreenCapture.allowScreenCaptureAsync();
-
-  // Android blanks the app switcher with the call above, and rejects these two.
-  if (Platform.OS !== 'ios') return;
-  if (isProtected) await ScreenCapture.enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY);
-  else await ScreenCapture.disableAppSwitcherProtectionAsync();
+// Android blanks the app switcher along with captures, and rejects the app switcher calls.
+async function enableCaptureProtection() {
+  if (Platform.OS === 'ios')
+    await ScreenCapture.enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY);
+  await ScreenCapture.preventScreenCaptureAsync();
 }
 
+async function disableCaptureProtection() {
+  if (Platform.OS === 'ios') await ScreenCapture.disableAppSwitcherProtectionAsync();
+  await ScreenCapture.allowScreenCaptureAsync();
+}
+
+/** Only `setCaptureProtected(true)` can reject. */
 export function createScreenController() {
   // A restore that overtook the change before it would leave that change in force.
   const enqueueTask = createTaskQueue();
+  // Android rejects these calls once the activity is destroyed, which discards its settings too.
+  const enqueueOptionalTask = (task) => enqueueTask(task).catch(() => {});
   let previousBrightness = null;
 
+  // iOS brightness is system-wide, so the app saves it. On Android the read is not needed, and under
+  // adaptive brightness it depends on a hidden system setting that a phone may lack.
   async function raiseBrightness() {
-    previousBrightness ??= await Brightness.getBrightnessAsync();
+    if (Platform.OS === 'ios') previousBrightness ??= await Brightness.getBrightnessAsync();
     await Brightness.setBrightnessAsync(MAX_BRIGHTNESS);
   }
 
-  // iOS brightness is system-wide, and restoreSystemBrightnessAsync does nothing there.
   async function restoreBrightness() {
-    if (previousBrightness === null) return;
-    if (Platform.OS === 'ios') await Brightness.setBrightnessAsync(previousBrightness);
-    else await Brightness.restoreSystemBrightnessAsync();
+    if (Platform.OS === 'android') await Brightness.restoreSystemBrightnessAsync();
+    else if (previousBrightness !== null) await Brightness.setBrightnessAsync(previousBrightness);
     previousBrightness = null;
   }
 
   return {
     /** `orientation` is `portrait`, `landscape` or `any`. */
-    setOrientation: (orientation) => lockAsync(ORIENTATION_LOCKS[orientation]),
+    setOrientation: (orientation) =>
+      enqueueOptionalTask(() => lockAsync(ORIENTATION_LOCKS[orientation])),
     setKeptAwake: (isKeptAwake) =>
-      isKeptAwake ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG),
-    setBrightnessRaised: (isRaised) => enqueueTask(isRaised ? raiseBrightness : restoreBrightness),
-    setCaptureProtected: (isProtected) => enqueueTask(() => setCaptureProtected(isProtected)),
+      enqueueOptionalTask(() =>
+        isKeptAwake ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG),
+      ),
+    setBrightnessRaised: (isRaised) =>
+      enqueueOptionalTask(isRaised ? raiseBrightness : restoreBrightness),
+    setCaptureProtected: (isProtected) =>
+      isProtected
+        ? enqueueTask(enableCaptureProtection)
+        : enqueueOptionalTask(disableCaptureProtection),
   };
 }

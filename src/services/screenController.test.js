@@ -1,5 +1,5 @@
 import * as Brightness from 'expo-brightness';
-import { enableAppSwitcherProtectionAsync } from 'expo-screen-capture';
+import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { lockAsync } from 'expo-screen-orientation';
 import { Platform } from 'react-native';
 
@@ -9,7 +9,7 @@ jest.mock('expo-brightness', () => {
   const SYSTEM_BRIGHTNESS = 0.3;
   let brightness = SYSTEM_BRIGHTNESS;
   return {
-    getBrightnessAsync: async () => brightness,
+    getBrightnessAsync: jest.fn(async () => brightness),
     setBrightnessAsync: async (value) => {
       brightness = value;
     },
@@ -26,6 +26,10 @@ jest.mock('expo-screen-orientation', () => ({
   lockAsync: jest.fn(),
   OrientationLock: { DEFAULT: 'DEFAULT', PORTRAIT_UP: 'PORTRAIT_UP', LANDSCAPE: 'LANDSCAPE' },
 }));
+
+beforeEach(() => {
+  jest.clearAllMocks();
+});
 
 it.each([
   ['portrait', 'PORTRAIT_UP'],
@@ -60,4 +64,26 @@ it('blurs the app switcher at full strength on iOS only', async () => {
   expect(enableAppSwitcherProtectionAsync.mock.calls).toEqual(
     Platform.select({ ios: [[1]], android: [] }),
   );
+});
+
+it('reads the brightness on iOS only', async () => {
+  const controller = createScreenController();
+
+  await Promise.all([true, false].map(controller.setBrightnessRaised));
+
+  expect(Brightness.getBrightnessAsync).toHaveBeenCalledTimes(
+    Platform.select({ ios: 1, android: 0 }),
+  );
+});
+
+it('resolves when the orientation lock fails', async () => {
+  lockAsync.mockRejectedValueOnce(new Error('The current activity is no longer available'));
+
+  await expect(createScreenController().setOrientation('portrait')).resolves.toBeUndefined();
+});
+
+it('rejects when capture protection cannot be enabled', async () => {
+  preventScreenCaptureAsync.mockRejectedValueOnce(new Error('no key window'));
+
+  await expect(createScreenController().setCaptureProtected(true)).rejects.toThrow('no key window');
 });
