@@ -1,31 +1,36 @@
 import { createStackNavigator } from '@react-navigation/stack';
 
-import { AboutDataScreen } from '../screens/AboutDataScreen';
-import { AllergyEditorScreen } from '../screens/AllergyEditorScreen';
-import { BackupScreen } from '../screens/BackupScreen';
-import { CardsScreen } from '../screens/CardsScreen';
-import { ChecklistScreen } from '../screens/ChecklistScreen';
-import { ConverterScreen } from '../screens/ConverterScreen';
-import { EmergencyScreen } from '../screens/EmergencyScreen';
-import { FlightEditorScreen } from '../screens/FlightEditorScreen';
-import { HelpCardsScreen } from '../screens/HelpCardsScreen';
-import { ImportPreviewScreen } from '../screens/ImportPreviewScreen';
-import { LicensesScreen } from '../screens/LicensesScreen';
-import { LostPassportScreen } from '../screens/LostPassportScreen';
-import { PaperCopyScreen } from '../screens/PaperCopyScreen';
-import { PlaceEditorScreen } from '../screens/PlaceEditorScreen';
-import { SettingsScreen } from '../screens/SettingsScreen';
-import { ShelfScreen } from '../screens/ShelfScreen';
 import { ShowModeScreen } from '../screens/ShowModeScreen';
-import { SourcesScreen } from '../screens/SourcesScreen';
-import { StayEditorScreen } from '../screens/StayEditorScreen';
-import { TripEditorScreen } from '../screens/TripEditorScreen';
-import { PassportStack } from './PassportStack';
 import { renderStackLayout } from './renderStackLayout';
 import { RootTabs } from './RootTabs';
 import { SHOW_MODE_OPTIONS, useStackScreenOptions } from './useStackScreenOptions';
 
 const Stack = createStackNavigator();
+
+// Expo's Metro configuration does not inline requires, so an import would evaluate each of these
+// screens and its libraries at launch.
+const SCREEN_LOADERS = {
+  Checklist: () => require('../screens/ChecklistScreen').ChecklistScreen,
+  Shelf: () => require('../screens/ShelfScreen').ShelfScreen,
+  TripEditor: () => require('../screens/TripEditorScreen').TripEditorScreen,
+  FlightEditor: () => require('../screens/FlightEditorScreen').FlightEditorScreen,
+  StayEditor: () => require('../screens/StayEditorScreen').StayEditorScreen,
+  PlaceEditor: () => require('../screens/PlaceEditorScreen').PlaceEditorScreen,
+  AllergyEditor: () => require('../screens/AllergyEditorScreen').AllergyEditorScreen,
+  Cards: () => require('../screens/CardsScreen').CardsScreen,
+  Converter: () => require('../screens/ConverterScreen').ConverterScreen,
+  Emergency: () => require('../screens/EmergencyScreen').EmergencyScreen,
+  HelpCards: () => require('../screens/HelpCardsScreen').HelpCardsScreen,
+  LostPassport: () => require('../screens/LostPassportScreen').LostPassportScreen,
+  Passport: () => require('./PassportStack').PassportStack,
+  PaperCopy: () => require('../screens/PaperCopyScreen').PaperCopyScreen,
+  Settings: () => require('../screens/SettingsScreen').SettingsScreen,
+  Backup: () => require('../screens/BackupScreen').BackupScreen,
+  ImportPreview: () => require('../screens/ImportPreviewScreen').ImportPreviewScreen,
+  AboutData: () => require('../screens/AboutDataScreen').AboutDataScreen,
+  Sources: () => require('../screens/SourcesScreen').SourcesScreen,
+  Licenses: () => require('../screens/LicensesScreen').LicensesScreen,
+};
 
 export function RootStack() {
   const screenOptions = useStackScreenOptions();
@@ -33,27 +38,10 @@ export function RootStack() {
   return (
     <Stack.Navigator layout={renderStackLayout} screenOptions={screenOptions}>
       <Stack.Screen name="Tabs" component={RootTabs} />
-      <Stack.Screen name="Checklist" component={ChecklistScreen} />
-      <Stack.Screen name="Shelf" component={ShelfScreen} />
-      <Stack.Screen name="TripEditor" component={TripEditorScreen} />
-      <Stack.Screen name="FlightEditor" component={FlightEditorScreen} />
-      <Stack.Screen name="StayEditor" component={StayEditorScreen} />
-      <Stack.Screen name="PlaceEditor" component={PlaceEditorScreen} />
-      <Stack.Screen name="AllergyEditor" component={AllergyEditorScreen} />
-      <Stack.Screen name="Cards" component={CardsScreen} />
       <Stack.Screen name="ShowMode" component={ShowModeScreen} options={SHOW_MODE_OPTIONS} />
-      <Stack.Screen name="Converter" component={ConverterScreen} />
-      <Stack.Screen name="Emergency" component={EmergencyScreen} />
-      <Stack.Screen name="HelpCards" component={HelpCardsScreen} />
-      <Stack.Screen name="LostPassport" component={LostPassportScreen} />
-      <Stack.Screen name="Passport" component={PassportStack} />
-      <Stack.Screen name="PaperCopy" component={PaperCopyScreen} />
-      <Stack.Screen name="Settings" component={SettingsScreen} />
-      <Stack.Screen name="Backup" component={BackupScreen} />
-      <Stack.Screen name="ImportPreview" component={ImportPreviewScreen} />
-      <Stack.Screen name="AboutData" component={AboutDataScreen} />
-      <Stack.Screen name="Sources" component={SourcesScreen} />
-      <Stack.Screen name="Licenses" component={LicensesScreen} />
+      {Object.entries(SCREEN_LOADERS).map(([name, loadScreen]) => (
+        <Stack.Screen key={name} name={name} getComponent={loadScreen} />
+      ))}
     </Stack.Navigator>
   );
 }
