@@ -6,7 +6,7 @@ import { I18nextProvider } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from './src/components/common/ErrorBoundary';
 import { ServicesContext } from './src/context/ServicesContext';
@@ -44,8 +44,10 @@ export function App({ services }) {
 
   return (
     <GestureHandlerRootView style={styles.root}>
-      <SafeAreaProvider>
-        <KeyboardProvider>
+      {/* Without initialMetrics the first frame after the splash screen is empty. */}
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        {/* Preloading focuses a hidden input on iOS, which can flash the keyboard at launch. */}
+        <KeyboardProvider preload={false}>
           <ServicesContext value={services}>
             <I18nextProvider i18n={i18n}>
               <StatusBar style="light" />
