@@ -12,7 +12,12 @@ import { readSettings, saveSetting } from '../db/settingsRepository';
 import { createDatabaseStore } from './createDatabaseStore';
 
 // A null interfaceLanguage follows the phone.
-const DEFAULT_SETTINGS = { passportLock: false, speechRate: 1, interfaceLanguage: null };
+const DEFAULT_SETTINGS = {
+  passportLock: false,
+  speechRate: 1,
+  interfaceLanguage: null,
+  currencyChoice: null,
+};
 
 export async function readPreferenceState(connection) {
   return {
