@@ -1,14 +1,17 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { PaperProvider, Portal } from 'react-native-paper';
+import { PaperProvider, useTheme } from 'react-native-paper';
 
 import { SnackbarHost } from '../components/common/SnackbarHost';
 import { useClockRefresh } from '../hooks/useClockRefresh';
 import { useInterfaceLanguage } from '../hooks/useInterfaceLanguage';
 import { useLaunchTasks } from '../hooks/useLaunchTasks';
-import { navigationTheme, paperTheme } from '../styles/themes';
+import { navigationTheme, paperThemeOverrides } from '../styles/themes';
 import { RootStack } from './RootStack';
 
 export function RootNavigator({ i18n }) {
+  // Merges the overrides into Paper's default theme. Importing MD3DarkTheme would bundle all of
+  // Paper, because its Babel plugin has no mapping for that export.
+  const paperTheme = useTheme(paperThemeOverrides);
   useInterfaceLanguage(i18n);
   useClockRefresh();
   useLaunchTasks();
@@ -16,10 +19,7 @@ export function RootNavigator({ i18n }) {
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
       <PaperProvider theme={paperTheme}>
-        {/* The inner host keeps dialogs and sheets under the snackbar. */}
-        <Portal.Host>
-          <RootStack />
-        </Portal.Host>
+        <RootStack />
         <SnackbarHost />
       </PaperProvider>
     </NavigationContainer>

@@ -1,3 +1,4 @@
+import { OverlayHost } from '../components/common/OverlayHost';
 import { useShowModeDisplay } from '../hooks/useShowModeDisplay';
 
 const SHOW_MODE_ROUTE_NAMES = ['ShowMode', 'PassportCard', 'PassportImage'];
@@ -5,7 +6,7 @@ const SHOW_MODE_ROUTE_NAMES = ['ShowMode', 'PassportCard', 'PassportImage'];
 // The top route drives the display settings, so an editor opened from a card is portrait again.
 function StackLayout({ state, children }) {
   useShowModeDisplay(SHOW_MODE_ROUTE_NAMES.includes(state.routes[state.index].name));
-  return children;
+  return <OverlayHost>{children}</OverlayHost>;
 }
 
 export const renderStackLayout = (props) => <StackLayout {...props} />;

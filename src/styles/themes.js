@@ -1,14 +1,13 @@
 import { DarkTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme } from 'react-native-paper';
+import { configureFonts } from 'react-native-paper';
 
 import { getTypeface } from './fonts';
 import { colors } from './tokens';
 
-export const paperTheme = {
-  ...MD3DarkTheme,
+export const paperThemeOverrides = {
+  dark: true,
   fonts: configureFonts({ config: { fontFamily: getTypeface('ja').regular } }),
   colors: {
-    ...MD3DarkTheme.colors,
     primary: colors.accent,
     onPrimary: colors.onAccent,
     background: colors.screen,

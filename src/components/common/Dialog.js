@@ -6,10 +6,17 @@ import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 import { Overlay } from './Overlay';
 
+const MAX_WIDTH = 400;
+
 /** A centred dialog, open while mounted. `actions` is an array of buttons, the main one last. */
 export function Dialog({ icon, iconColor, title, message, actions, onDismiss, children }) {
   return (
-    <Overlay onDismiss={onDismiss} contentStyle={styles.surface}>
+    <Overlay
+      placement="center"
+      maxWidth={MAX_WIDTH}
+      surfaceStyle={styles.surface}
+      onDismiss={onDismiss}
+    >
       <ScrollView
         role="dialog"
         aria-label={title}
@@ -39,8 +46,6 @@ export function Dialog({ icon, iconColor, title, message, actions, onDismiss, ch
 
 const styles = StyleSheet.create({
   surface: {
-    width: '88%',
-    maxWidth: 400,
     borderWidth: 1,
     borderColor: colors.strongBorder,
     borderRadius: radii.sheet,

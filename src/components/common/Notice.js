@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIosAnnouncement } from '../../hooks/useIosAnnouncement';
 import { colors, getTint, radii, spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -15,11 +16,13 @@ const TONES = {
 /** An icon and a message, in a tinted box unless `isInline`. */
 export function Notice({ message, tone = 'info', icon = TONES[tone].icon, isInline = false }) {
   const { color } = TONES[tone];
+  const isAlert = tone === 'danger';
+  useIosAnnouncement(isAlert ? message : null);
 
   return (
     <View
       accessible
-      role={tone === 'danger' ? 'alert' : undefined}
+      role={isAlert ? 'alert' : undefined}
       aria-live="polite"
       style={[styles.row, !isInline && [styles.box, { backgroundColor: getTint(color) }]]}
     >

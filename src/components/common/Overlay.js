@@ -1,36 +1,36 @@
-import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Modal, Portal } from 'react-native-paper';
+import { useIsFocused } from '@react-navigation/native';
+import { useContext, useId, useLayoutEffect } from 'react';
+import { Keyboard } from 'react-native';
+import { Portal } from 'react-native-paper';
+
+import { OverlayContext } from '../../context/OverlayContext';
+import { OverlayLayer } from './OverlayLayer';
+import { OverlayModal } from './OverlayModal';
 
 /**
- * The backdrop under Dialog and Sheet; it keeps their content above the keyboard. Paper's modal is
- * part of the app's own view, so it follows the orientation lock and the capture protection.
+ * Shows an OverlayModal in the nearest OverlayHost while the calling screen has the focus. Unlike
+ * a native modal it is part of the app's own view, so the orientation lock and the capture
+ * protection apply to it.
  */
-export function Overlay({ onDismiss, style, contentStyle, children }) {
-  const { t } = useTranslation();
-  const keyboardHeight = useKeyboardState((state) => state.height);
+export function Overlay(modalProps) {
+  const { overlayIds, setOverlayIds } = useContext(OverlayContext);
+  const overlayId = useId();
+  const isFocused = useIsFocused();
 
-  useEffect(() => {
+  useLayoutEffect(() => {
+    if (!isFocused) return undefined;
     Keyboard.dismiss();
-  }, []);
+    setOverlayIds((ids) => [...ids, overlayId]);
+    return () => setOverlayIds((ids) => ids.filter((id) => id !== overlayId));
+  }, [isFocused, overlayId, setOverlayIds]);
+
+  if (!isFocused) return null;
 
   return (
     <Portal>
-      <Modal
-        visible
-        onDismiss={onDismiss}
-        overlayAccessibilityLabel={t('common.dismiss')}
-        style={[{ marginBottom: keyboardHeight }, style]}
-        contentContainerStyle={[styles.content, contentStyle]}
-      >
-        {children}
-      </Modal>
+      <OverlayLayer isCovered={overlayIds.slice(0, -1).includes(overlayId)}>
+        <OverlayModal {...modalProps} />
+      </OverlayLayer>
     </Portal>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { alignSelf: 'center', maxHeight: '92%' },
-});

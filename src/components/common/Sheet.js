@@ -13,7 +13,12 @@ export function Sheet({ title, toolbar, footer, onDismiss, children }) {
   const insets = useSafeAreaInsets();
 
   return (
-    <Overlay onDismiss={onDismiss} style={styles.overlay} contentStyle={styles.surface}>
+    <Overlay
+      placement="bottom"
+      maxWidth={sizes.maxContentWidth}
+      surfaceStyle={styles.surface}
+      onDismiss={onDismiss}
+    >
       <View
         role="dialog"
         aria-label={title}
@@ -45,10 +50,7 @@ export function Sheet({ title, toolbar, footer, onDismiss, children }) {
 }
 
 const styles = StyleSheet.create({
-  overlay: { justifyContent: 'flex-end' },
   surface: {
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.panel,

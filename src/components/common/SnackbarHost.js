@@ -1,8 +1,8 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
+import { useIosAnnouncement } from '../../hooks/useIosAnnouncement';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { useSnackbarStore } from '../../hooks/useStores';
 import { cardColors, colors, radii, spacing } from '../../styles/tokens';
 import { AppText } from './AppText';
@@ -15,12 +15,8 @@ const BOTTOM_BAR_CLEARANCE = 72;
 
 export function SnackbarHost() {
   const { message, isVisible, hideSnackbar } = useSnackbarStore((state) => state);
-  const keyboardHeight = useKeyboardState((state) => state.height);
-
-  // iOS has no live regions.
-  useEffect(() => {
-    if (message.text) AccessibilityInfo.announceForAccessibility(message.text);
-  }, [message]);
+  const keyboardHeight = useKeyboardHeight();
+  useIosAnnouncement(isVisible ? message.text : null);
 
   return (
     <View style={[styles.layer, { bottom: keyboardHeight + BOTTOM_BAR_CLEARANCE }]}>
