@@ -11,7 +11,7 @@ import { useShowModeLayout } from '../hooks/useShowModeLayout';
 export function PassportCardScreen({ navigation }) {
   const { t } = useTranslation();
   const { fields, imageUri } = usePassport();
-  const { isLandscape, areControlsIconOnly, heroArea } = useShowModeLayout();
+  const { isLandscape, areControlsIconOnly } = useShowModeLayout();
   const [isTurned, setIsTurned] = useState(false);
 
   return (
@@ -37,7 +37,7 @@ export function PassportCardScreen({ navigation }) {
         </>
       }
     >
-      <CardView card={buildPassportCard(fields)} heroArea={heroArea} isTurned={isTurned} />
+      <CardView card={buildPassportCard(fields)} isTurned={isTurned} />
     </PassportShowFrame>
   );
 }

@@ -91,7 +91,7 @@ describe('interface language', () => {
     await pressButton('設定');
 
     await pressButton(/アプリの言語/);
-    await selectRadio('端末の設定に合わせる');
+    await selectRadio('端末に合わせる');
 
     expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
   });

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 
 import { usePassportLock } from '../../hooks/usePassportLock';
 import { usePassport } from '../../hooks/useStores';
@@ -18,8 +17,7 @@ export function PassportGate({ children }) {
   return (
     <View style={styles.container}>
       <View aria-hidden={!isAppActive} collapsable={false} style={styles.container}>
-        {/* This host keeps the dialogs and sheets of `children` under the cover. */}
-        <Portal.Host>{children}</Portal.Host>
+        {children}
       </View>
       {!isAppActive && (
         <View style={StyleSheet.absoluteFill}>
