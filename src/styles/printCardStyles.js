@@ -44,6 +44,9 @@ export const PRINT_CARD_STYLES = `
 .wallet-card.short { font-size: 9pt; }
 .wallet-side { display: flex; flex: 1; flex-direction: column; justify-content: space-between; min-width: 0; min-height: 53.5mm; padding: 2mm 2.5mm; line-height: 1.2; }
 .wallet-side + .wallet-side { border-left: 0.5pt solid ${rule}; }
+/* Chinese and Thai say the same in less room, and their glyphs need a larger size. */
+.wallet-side:is(:lang(zh), :lang(yue)) { font-size: max(1em, 8pt); }
+.wallet-side:lang(th) { font-size: max(1em, 7pt); }
 .wallet-side :lang(th) { line-height: 1.4; }
 .wallet-side .block { gap: 1.5mm; padding: 0.3mm 0; }
 .wallet-side .block svg { width: 1.75em; height: 1.75em; }

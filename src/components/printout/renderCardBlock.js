@@ -1,3 +1,4 @@
+import { omitRepeatedTranslations } from '../../domain/cards/cardModel';
 import { html } from '../../utils/html';
 import { renderBlank, renderText } from './renderText';
 
@@ -19,16 +20,17 @@ function renderLine(line, t) {
 
 /** Renders one block of the card model, with its English and Japanese lines. */
 export function renderCardBlock({ type, label, lines, isSevere }, t) {
-  const labelParts = label.map(
+  const labelParts = omitRepeatedTranslations(label).map(
     (line) => html`<span lang="${line.languageCode}">${line.text}</span> `,
   );
+  const lineParts = omitRepeatedTranslations(lines).map((line) => renderLine(line, t));
 
   return html`
     <div class="block ${type} ${isSevere && 'severe'}">
       ${BLOCK_ICONS[type]}
       <div class="block-text">
         ${label.length > 0 && html`<p class="label">${labelParts}</p>`}
-        <div class="lines">${lines.map((line) => renderLine(line, t))}</div>
+        <div class="lines">${lineParts}</div>
       </div>
     </div>
   `;

@@ -7,6 +7,7 @@ import {
 } from '../../../dev/fixtures/factories';
 import { bangkokTrip, parisTrip, shanghaiTrip } from '../../../dev/fixtures/sampleTrips';
 import { buildCards } from '../../domain/cards/buildCards';
+import { omitRepeatedTranslations } from '../../domain/cards/cardModel';
 import { buildPaperCopy } from '../../domain/paperCopy/buildPaperCopy';
 import { createI18n } from '../../i18n/createI18n';
 import { html } from '../../utils/html';
@@ -57,7 +58,7 @@ describe('renderPrintout', () => {
     (trip) => {
       const lines = buildCards(trip)
         .flatMap((card) => card.blocks)
-        .flatMap((block) => [...block.label, ...block.lines])
+        .flatMap((block) => [block.label, block.lines].flatMap(omitRepeatedTranslations))
         .filter((line) => line.role !== 'missing');
 
       const source = renderTrip(trip);
@@ -67,6 +68,10 @@ describe('renderPrintout', () => {
       expect(lines.filter((line) => !isPrinted(line))).toEqual([]);
     },
   );
+
+  it('prints a word once when its English is the same', () => {
+    expect(renderTrip(buildTrip({ purpose: 'transit' })).match(/>Transit</g)).toHaveLength(1);
+  });
 
   it('references no external resource', () => {
     expect(renderTrip(parisTrip)).not.toMatch(/https?:|url\(|src=|href=|@import/);
