@@ -117,6 +117,12 @@ describe('country', () => {
     expect(queryButton('Ambulance 120')).toBeOnTheScreen();
   });
 
+  it('is not assumed on Tools on the day of a border crossing', async () => {
+    await openTools({ trips: [shanghaiTrip], now: '2027-05-05T23:00Z' });
+
+    expect(queryButton(/^Police/)).toBeNull();
+  });
+
   it('can be changed', async () => {
     await openEmergency();
 

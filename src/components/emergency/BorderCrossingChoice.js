@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getCountry } from '../../data/countries';
 import { getInterfaceName } from '../../data/getInterfaceName';
-import { findBorderCrossing } from '../../domain/emergency/findBorderCrossing';
-import { useActiveTrip, useToday } from '../../hooks/useStores';
+import { useBorderCrossing } from '../../hooks/useBorderCrossing';
 import { spacing } from '../../styles/tokens';
 import { Chip } from '../common/Chip';
 import { SectionTitle } from '../common/SectionTitle';
@@ -12,9 +11,7 @@ import { SectionTitle } from '../common/SectionTitle';
 /** Today's country changes at midnight, hours before the traveller does, so that day offers both. */
 export function BorderCrossingChoice({ countryCode, onSelect }) {
   const { t, i18n } = useTranslation();
-  const trip = useActiveTrip();
-  const today = useToday();
-  const countryCodes = trip && findBorderCrossing(trip, today);
+  const countryCodes = useBorderCrossing();
   if (!countryCodes) return null;
 
   return (

@@ -5,17 +5,19 @@ import { StyleSheet } from 'react-native';
 import { getCountry } from '../../data/countries';
 import { getInterfaceName } from '../../data/getInterfaceName';
 import { listContactsInGroup } from '../../domain/emergency/listEmergencyContacts';
+import { useBorderCrossing } from '../../hooks/useBorderCrossing';
 import { colors, spacing } from '../../styles/tokens';
 import { ListRow } from '../common/ListRow';
 import { Panel } from '../common/Panel';
 import { CallDialog } from '../emergency/CallDialog';
 import { ValueTile, ValueTileRow } from './ValueTile';
 
-/** The Tools tab's link to Emergency. It shows numbers only when `countryCode` is known. */
+/** The Tools tab's link to Emergency. It shows numbers only when the country is certain. */
 export function EmergencySummary({ countryCode, onPress }) {
   const { t, i18n } = useTranslation();
   const [contactToCall, setContactToCall] = useState(null);
-  const country = getCountry(countryCode);
+  const isTravelDay = useBorderCrossing() !== null;
+  const country = isTravelDay ? null : getCountry(countryCode);
   const subtitle = country
     ? t('tools.emergencyHint', {
         country: getInterfaceName(country, i18n.language),
