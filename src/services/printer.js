@@ -9,6 +9,8 @@ const PAGE_OPTIONS = {
   width: PAPER.width,
   height: PAPER.height,
   margins: { top: PAPER.margin, right: PAPER.margin, bottom: PAPER.margin, left: PAPER.margin },
+  // Without textZoom, Android's web view scales the text by the system font size.
+  textZoom: 100,
 };
 
 export const printer = {
@@ -24,8 +26,7 @@ export const printer = {
 
   /** Opens the share sheet for a PDF of `html`, which stays in the cache until the next start. */
   async sharePdf({ fileName, html }) {
-    // Without textZoom, Android's web view scales the text by the system font size.
-    const { uri } = await printToFileAsync({ html, ...PAGE_OPTIONS, textZoom: 100 });
+    const { uri } = await printToFileAsync({ html, ...PAGE_OPTIONS });
     const namedFile = new File(Paths.cache, 'Print', fileName);
     await new File(uri).move(namedFile, { overwrite: true });
     await shareAsync(namedFile.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });

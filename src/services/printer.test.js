@@ -27,6 +27,12 @@ describe('printHtml', () => {
     );
   });
 
+  it('ignores the system text size', async () => {
+    await printer.printHtml(html);
+
+    expect(printAsync).toHaveBeenCalledWith(expect.objectContaining({ textZoom: 100 }));
+  });
+
   it('resolves when the user closes the iOS print dialog', async () => {
     printAsync.mockRejectedValue(createCodedError('ERR_PRINT_INCOMPLETE'));
 
