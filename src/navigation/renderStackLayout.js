@@ -1,7 +1,6 @@
 import { OverlayHost } from '../components/common/OverlayHost';
 import { useShowModeDisplay } from '../hooks/useShowModeDisplay';
-
-const SHOW_MODE_ROUTE_NAMES = ['ShowMode', 'PassportCard', 'PassportImage'];
+import { SHOW_MODE_ROUTE_NAMES } from './showModeRoutes';
 
 // The top route drives the display settings, so an editor opened from a card is portrait again.
 function StackLayout({ state, children }) {

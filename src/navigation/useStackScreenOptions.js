@@ -1,4 +1,7 @@
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { useReducedMotion } from 'react-native-reanimated';
+
+import { SHOW_MODE_ROUTE_NAMES } from './showModeRoutes';
 
 const ZERO_DURATION = { animation: 'timing', config: { duration: 0 } };
 
@@ -15,9 +18,13 @@ export const SHOW_MODE_OPTIONS = { ...INSTANT_TRANSITION, gestureEnabled: false 
 export function useStackScreenOptions() {
   const shouldReduceMotion = useReducedMotion();
 
-  return {
+  return ({ route }) => ({
     headerShown: false,
     cardStyle: { flex: 1 },
     ...(shouldReduceMotion && INSTANT_TRANSITION),
-  };
+    // The route that holds a nested stack would take the swipe that its top screen refuses.
+    ...(SHOW_MODE_ROUTE_NAMES.includes(getFocusedRouteNameFromRoute(route)) && {
+      gestureEnabled: false,
+    }),
+  });
 }
