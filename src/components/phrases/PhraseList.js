@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo, useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -13,6 +13,8 @@ import { PhraseRow } from './PhraseRow';
 
 // FlashList would otherwise scroll to follow a row that a keystroke moved down the ranking.
 const CONTENT_POSITION_OPTIONS = { disabled: true };
+
+const DRAW_DISTANCE = 250;
 
 const getPhraseId = (phrase) => phrase.id;
 const getPhraseKind = (phrase) => phrase.kind;
@@ -43,6 +45,8 @@ export const PhraseList = memo(function PhraseList({ scene, query, onClearSearch
   const listRef = useRef(null);
   const [expandedIds, setExpandedIds] = useState([]);
   const isSearching = query !== '';
+  // The first paint waits only for the rows on screen.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
 
   useLayoutEffect(() => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
@@ -70,6 +74,7 @@ export const PhraseList = memo(function PhraseList({ scene, query, onClearSearch
     <FlashList
       ref={listRef}
       data={phrases}
+      drawDistance={drawDistance}
       keyExtractor={getPhraseId}
       getItemType={getPhraseKind}
       renderItem={renderPhrase}
