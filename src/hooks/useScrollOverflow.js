@@ -1,16 +1,16 @@
 import { useRef, useState } from 'react';
 
 // Bottom padding alone does not count as hidden content.
-const OVERFLOW_THRESHOLD = 14;
+const OVERFLOW_THRESHOLD = 16;
 const PAGE_FRACTION = 0.85;
 
-/** Counts the rows, stacked from offset 0, that start above `offset`. */
+/** Counts the rows, stacked from offset 0, that end at or above `offset`. */
 function countRowsAbove(rowHeights, offset) {
   let rowCount = 0;
-  let rowTop = 0;
-  while (rowCount < rowHeights.length && rowTop < offset) {
-    rowTop += rowHeights[rowCount];
-    rowCount += 1;
+  let rowBottom = 0;
+  for (const height of rowHeights) {
+    rowBottom += height;
+    if (rowBottom <= offset) rowCount += 1;
   }
   return rowCount;
 }
@@ -18,9 +18,9 @@ function countRowsAbove(rowHeights, offset) {
 /**
  * Tracks what lies below the visible area of the ScrollView given `scrollViewProps`, whose last
  * `cueHeight` points are covered while it has more. `reachedRowCount` counts the rows, reported by
- * `setRowHeight`, whose first `rowHeadHeight` points have come into view.
+ * `setRowHeight`, whose end has come into view.
  */
-export function useScrollOverflow({ cueHeight, rowHeadHeight }) {
+export function useScrollOverflow(cueHeight) {
   const scrollViewRef = useRef(null);
   const metricsRef = useRef({ offset: 0, viewportHeight: Infinity, contentHeight: 0 });
   const rowHeightsRef = useRef([]);
@@ -32,9 +32,7 @@ export function useScrollOverflow({ cueHeight, rowHeadHeight }) {
     const { offset, viewportHeight, contentHeight } = metricsRef.current;
     const viewportBottom = offset + viewportHeight;
     setHasContentBelow(contentHeight - viewportBottom > OVERFLOW_THRESHOLD);
-    setReachedRowCount(
-      countRowsAbove(rowHeightsRef.current, viewportBottom - cueHeight - rowHeadHeight),
-    );
+    setReachedRowCount(countRowsAbove(rowHeightsRef.current, viewportBottom - cueHeight));
   }
 
   function setRowHeight(index, height) {

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AllergyReplies } from '../components/cards/AllergyReplies';
 import { CardView } from '../components/cards/CardView';
 import { ReactionHelpLink } from '../components/cards/ReactionHelpLink';
 import { ShowModeControl } from '../components/cards/ShowModeControl';
@@ -66,6 +67,7 @@ export function ShowModeScreen({ navigation, route }) {
         <PhraseCardView key={card.languageCode} {...viewProps} />
       ) : (
         <CardView key={card.languageCode} {...viewProps} isCentered={card.type === 'destination'}>
+          {card.type === 'allergy' && <AllergyReplies languageCode={card.languageCode} />}
           {card.type === 'allergy' && card.isSevere && <ReactionHelpLink allergyCard={card} />}
         </CardView>
       )}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { MAX_CARD_FONT_SCALE } from '../../hooks/useShowModeLayout';
 import { cardColors, radii, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -8,8 +9,12 @@ import { Touchable } from '../common/Touchable';
 import { CARD_ICONS } from './cardIcons';
 import { CardTags } from './CardTags';
 
+const MAX_LINE_COUNT = 2;
+
 export function CardTile({ card, label, icon = CARD_ICONS[card.ref.kind], description, onPress }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const maxLineCount = Math.ceil(MAX_LINE_COUNT * fontScale);
   const kindColor = card.isSevere ? cardColors.severe : cardColors.label;
 
   return (
@@ -18,7 +23,12 @@ export function CardTile({ card, label, icon = CARD_ICONS[card.ref.kind], descri
         <View style={styles.labels}>
           <View style={styles.kind}>
             <Icon name={icon} size={17} color={kindColor} />
-            <AppText variant="smallStrong" color={kindColor} style={styles.kindText}>
+            <AppText
+              variant="smallStrong"
+              color={kindColor}
+              maxFontSizeMultiplier={MAX_CARD_FONT_SCALE}
+              style={styles.kindText}
+            >
               {label ?? t(`cards.kinds.${card.ref.kind}`)}
             </AppText>
           </View>
@@ -31,12 +41,13 @@ export function CardTile({ card, label, icon = CARD_ICONS[card.ref.kind], descri
         fontSize={21}
         color={cardColors.text}
         languageCode={card.title.languageCode}
-        numberOfLines={2}
+        numberOfLines={maxLineCount}
+        maxFontSizeMultiplier={MAX_CARD_FONT_SCALE}
       >
         {card.title.text ?? t('cards.untitled')}
       </AppText>
       {Boolean(description) && (
-        <AppText variant="caption" color={cardColors.supportingText} numberOfLines={2}>
+        <AppText variant="caption" color={cardColors.supportingText} numberOfLines={maxLineCount}>
           {description}
         </AppText>
       )}

@@ -8,8 +8,6 @@ import { CardBlock } from './CardBlock';
 import { SCROLL_CUE_HEIGHT, ScrollCue } from './ScrollCue';
 
 const UNDIVIDED_BLOCK_TYPES = ['alert', 'request'];
-// A food's name ends within this distance from the top of its block, even under a severity label.
-const FOOD_NAME_HEIGHT = 88;
 
 function hasDividerAbove(blocks, index) {
   return (
@@ -22,7 +20,7 @@ function hasDividerAbove(blocks, index) {
 export function CardView({ card, isGlossVisible, isTurned, isCentered, children }) {
   const { cardArea, isLandscape } = useShowModeLayout();
   const { hasContentBelow, reachedRowCount, setRowHeight, scrollToNextPage, scrollViewProps } =
-    useScrollOverflow({ cueHeight: SCROLL_CUE_HEIGHT, rowHeadHeight: FOOD_NAME_HEIGHT });
+    useScrollOverflow(SCROLL_CUE_HEIGHT);
 
   return (
     <View

@@ -26,11 +26,7 @@ export function ScrollCue({ languageCode, blocksBelow, onPress }) {
         </AppText>
         {foodCount > 0 && (
           <>
-            <Icon
-              name={isSevere ? 'ban' : 'close'}
-              color={cardColors.onSevere}
-              style={styles.foodIcon}
-            />
+            <Icon name="ban" color={cardColors.onSevere} style={styles.foodIcon} />
             <AppText {...textProps}>{`+${foodCount}`}</AppText>
           </>
         )}
@@ -47,7 +43,7 @@ const styles = StyleSheet.create({
     bottom: 0,
     left: 0,
     height: SCROLL_CUE_HEIGHT,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.xl,
     backgroundColor: cardColors.background,
   },
   cue: {

@@ -21,14 +21,20 @@ const MAX_ADDRESS_TO_NAME_RATIO = 0.82;
 const HEIGHT_FRACTIONS = { phrase: 0.5, destination: 0.38, help: 0.3, question: 0.2, address: 0.2 };
 
 function chooseHeroSizes({ lines }, card, { width, height }) {
-  const fitLine = (line, kind) =>
-    chooseFontSize(line, { width, height: height * HEIGHT_FRACTIONS[kind] });
-  const primary = fitLine(lines[0], card.replies?.length > 0 ? 'question' : card.type);
+  const heightFraction = HEIGHT_FRACTIONS[card.replies?.length > 0 ? 'question' : card.type];
+  const primary = chooseFontSize(lines[0], { width, height: height * heightFraction });
   const addressLine = lines.find((line) => line.role === 'secondary');
   if (!addressLine) return { primary };
 
-  const maxSize = Math.min(MAX_ADDRESS_FONT_SIZE, Math.round(primary * MAX_ADDRESS_TO_NAME_RATIO));
-  return { primary, secondary: Math.min(fitLine(addressLine, 'address'), maxSize) };
+  const addressSize = chooseFontSize(addressLine, {
+    width,
+    height: height * HEIGHT_FRACTIONS.address,
+    maxFontSize: MAX_ADDRESS_FONT_SIZE,
+  });
+  return {
+    primary,
+    secondary: Math.min(addressSize, Math.round(primary * MAX_ADDRESS_TO_NAME_RATIO)),
+  };
 }
 
 /** Returns the `{ primary, secondary, icon }` sizes of `block` when `card` is shown in `cardArea`. */

@@ -21,6 +21,12 @@ it('steps down until the wrapped lines fit the height', () => {
   );
 });
 
+it('steps down to keep the last character of an address on its line', () => {
+  const line = { text: '黄浦区人民大道201号', languageCode: 'zh-Hans' };
+
+  expect(chooseFontSize(line, { width: 350, height: 144, maxFontSize: 38 })).toBe(32);
+});
+
 it('never goes below the smallest step', () => {
   const line = createLatinLine('long name '.repeat(30));
 

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useShowCard } from '../../hooks/useShowCard';
-import { MAX_CARD_FONT_SCALE, useShowModeLayout } from '../../hooks/useShowModeLayout';
-import { cardColors, spacing } from '../../styles/tokens';
+import { useShowModeLayout } from '../../hooks/useShowModeLayout';
 import { CardView } from '../cards/CardView';
-import { AppText } from '../common/AppText';
+import { ReplyList } from './ReplyList';
 import { ReplyOption } from './ReplyOption';
 import { TravellerPanel } from './TravellerPanel';
 
@@ -46,26 +45,19 @@ export function PhraseCardView({ card, isGlossVisible, isTurned }) {
         isCentered={!hasReplies}
       >
         {hasReplies && (
-          <View style={styles.replies}>
-            <AppText
-              variant="strong"
-              color={cardColors.label}
-              languageCode={isTravellerReplying ? undefined : languageCode}
-              maxFontSizeMultiplier={MAX_CARD_FONT_SCALE}
-            >
-              {isTravellerReplying ? t('phrases.chooseReply') : card.replyPrompt}
-            </AppText>
-            <View style={styles.options}>
-              {replies.map((reply) => (
-                <ReplyOption
-                  key={reply.phrase.id}
-                  lines={reply.lines}
-                  isGlossVisible={isGlossVisible || isTravellerReplying}
-                  {...getOptionProps(reply.phrase)}
-                />
-              ))}
-            </View>
-          </View>
+          <ReplyList
+            prompt={isTravellerReplying ? t('phrases.chooseReply') : card.replyPrompt}
+            languageCode={isTravellerReplying ? undefined : languageCode}
+          >
+            {replies.map((reply) => (
+              <ReplyOption
+                key={reply.phrase.id}
+                lines={reply.lines}
+                isGlossVisible={isGlossVisible || isTravellerReplying}
+                {...getOptionProps(reply.phrase)}
+              />
+            ))}
+          </ReplyList>
         )}
       </CardView>
       <TravellerPanel
@@ -81,12 +73,4 @@ export function PhraseCardView({ card, isGlossVisible, isTurned }) {
 const styles = StyleSheet.create({
   container: { flex: 1 },
   row: { flexDirection: 'row' },
-  replies: {
-    gap: spacing.sm,
-    marginTop: spacing.sm,
-    paddingVertical: spacing.md,
-    borderTopWidth: 1,
-    borderTopColor: cardColors.divider,
-  },
-  options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -30,7 +30,7 @@ export function TravellerPanel({ phrase, languageCode, reply, isBeside }) {
             <KanaReading
               kana={phrase.translations[languageCode].kana}
               variant="strong"
-              fontSize={hasReplies ? 14 : 17}
+              fontSize={hasReplies || isHeightCompact ? 14 : 17}
               {...SCALE_PROPS}
             />
           )}
@@ -51,7 +51,7 @@ export function TravellerPanel({ phrase, languageCode, reply, isBeside }) {
 }
 
 const styles = StyleSheet.create({
-  below: { maxHeight: '35%', marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  below: { maxHeight: '35%', marginHorizontal: spacing.xl, marginBottom: spacing.sm },
   beside: {
     alignSelf: 'flex-end',
     width: '28%',

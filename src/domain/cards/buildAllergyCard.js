@@ -100,14 +100,10 @@ export function buildAllergyCard(
   const blocks = isSevere
     ? [
         createBlock('alert', createSentenceLines('lifeThreatening', languageCodes)),
-        ...createNameBlocks(context),
         ...createSevereBlocks(context),
         ...createRestrictionBlocks(avoidedRestrictions, 'AlsoCannotEat', context),
       ]
-    : [
-        ...createNameBlocks(context),
-        ...createRestrictionBlocks(avoidedRestrictions, 'CannotEat', context),
-      ];
+    : createRestrictionBlocks(avoidedRestrictions, 'CannotEat', context);
   const names = listRestrictionNames(profile, (food) => getFoodName(food, languageCode));
 
   return createCard({
@@ -118,6 +114,11 @@ export function buildAllergyCard(
     isSevere,
     row: profile,
     title: createLiteralLine('primary', names.join(' · '), languageCode),
-    blocks: [...blocks, createBlock('note', createSentenceLines('question', languageCodes))],
+    // The name follows the foods, so that it never pushes one off the first screen.
+    blocks: [
+      ...blocks,
+      ...createNameBlocks(context),
+      createBlock('note', createSentenceLines('question', languageCodes)),
+    ],
   });
 }

@@ -192,3 +192,11 @@ describe('the allergy cards of a trip', () => {
     expect(buildTripCard(trip, card.ref).languageCode).toBe('yue');
   });
 });
+
+it("lists the foods before the person's name", () => {
+  const profile = buildDietProfile({ personName: 'Haru', items: ['egg'] });
+
+  const texts = listCardTexts(buildAllergyCard(buildTrip(), profile, 'en'));
+
+  expect(texts.filter((text) => ['Haru', 'Eggs'].includes(text))).toEqual(['Eggs', 'Haru']);
+});
