@@ -23,6 +23,14 @@ test('severe card for a child', async ({ app, captureScreen, page, viewport }) =
   await captureScreen('show-allergy-landscape');
 });
 
+test("cook's reply", async ({ app, captureScreen, page }) => {
+  await openCards(app, 'bangkok');
+  await openFirstAllergyCard(app, page);
+  await page.getByTestId('card').getByRole('radio').nth(1).click();
+  await scrollToText(page, app.t('showMode.reactionHelp'));
+  await captureScreen('show-allergy-reply');
+});
+
 test('card with both severities', async ({ app, captureScreen, interfaceLanguage, page }) => {
   const getName = (itemId) => getFoodName(getFood(itemId), interfaceLanguage);
   await openCards(app, 'paris');

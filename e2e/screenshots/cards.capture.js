@@ -1,6 +1,7 @@
-import { getInterfaceName } from '../../src/data/getInterfaceName';
-import { getLanguage, LANGUAGE_CODES } from '../../src/data/languages';
+import { LANGUAGE_CODES } from '../../src/data/languages';
 import { openCards, openFirstAllergyCard } from '../allergyActions';
+import { pickLanguage } from '../languageActions';
+import { pressPhrase } from '../phraseActions';
 import { test } from './captureTest';
 
 async function openCard(app, sample, kind) {
@@ -15,11 +16,13 @@ test('card list', async ({ app, captureScreen }) => {
   await captureScreen('cards-language-sheet');
 });
 
-test('immigration card', async ({ app, captureScreen }) => {
+test('immigration card', async ({ app, captureScreen, interfaceLanguage }) => {
   await openCard(app, 'paris', 'immigration');
   await captureScreen('show-immigration');
   await app.pressByRole('switch', app.t('showMode.gloss'));
   await captureScreen('show-immigration-gloss');
+  await pickLanguage(app, 'de', interfaceLanguage);
+  await captureScreen('show-immigration-three-languages');
 });
 
 test('check-in card', async ({ app, captureScreen }) => {
@@ -56,6 +59,11 @@ for (const [sample, kind] of [
 
 const LANDSCAPE_CARD_OPENERS = {
   destination: (app) => openCard(app, 'paris', 'placeDestination'),
+  async phrase(app) {
+    await app.openPreview();
+    await app.openTab('Phrases');
+    await pressPhrase(app, 'emergency.anaphylaxis');
+  },
   async allergy(app, page) {
     await openCards(app, 'bangkok');
     await openFirstAllergyCard(app, page);
@@ -73,9 +81,7 @@ for (const [type, openLandscapeCard] of Object.entries(LANDSCAPE_CARD_OPENERS)) 
     await openLandscapeCard(app, page);
     await page.setViewportSize({ width: viewport.height, height: viewport.width });
     for (const code of LANGUAGE_CODES) {
-      const name = getInterfaceName(getLanguage(code), interfaceLanguage);
-      await app.pressButton(`${app.t('common.language')}: `);
-      await app.pressByRole('radio', name);
+      await pickLanguage(app, code, interfaceLanguage);
       await captureScreen(`landscape-${type}-${code}`);
     }
   });

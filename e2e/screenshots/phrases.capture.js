@@ -1,6 +1,6 @@
-import { getInterfaceName } from '../../src/data/getInterfaceName';
-import { getLanguage } from '../../src/data/languages';
 import { getPhrase } from '../../src/data/phrases';
+import { pickLanguage } from '../languageActions';
+import { pressPhrase } from '../phraseActions';
 import { test } from './captureTest';
 
 const getItalianText = (phraseId) => getPhrase(phraseId).translations.it.text;
@@ -9,13 +9,7 @@ const selectScene = (app, scene) => app.pressByRole('radio', app.t(`phrases.scen
 async function openItalianPhrases(app, interfaceLanguage, parameters) {
   await app.openPreview(parameters);
   await app.openTab('Phrases');
-  await app.pressButton(`${app.t('common.language')}: `);
-  await app.pressByRole('radio', getInterfaceName(getLanguage('it'), interfaceLanguage));
-}
-
-async function pressPhrase(app, phraseId) {
-  await app.enterText(app.t('phrases.search'), getPhrase(phraseId).ja);
-  await app.pressButton(getItalianText(phraseId));
+  await pickLanguage(app, 'it', interfaceLanguage);
 }
 
 test('phrase list', async ({ app, captureScreen, interfaceLanguage }) => {
@@ -38,9 +32,7 @@ for (const sample of ['bangkok', 'shanghai']) {
     await app.openTab('Phrases');
     await selectScene(app, 'emergency');
     await captureScreen(`phrases-${sample}`);
-    const { ja } = getPhrase('restaurant.containsShrimp');
-    await app.enterText(app.t('phrases.search'), ja);
-    await app.pressButton(`${app.t('phrases.kinds.say')} ${ja}`);
+    await pressPhrase(app, 'restaurant.containsShrimp');
     await captureScreen(`show-phrase-${sample}`);
   });
 }
@@ -81,6 +73,12 @@ test('question with the most replies', async ({ app, captureScreen, interfaceLan
   await captureScreen('show-phrase-directions');
   await app.pressByRole('switch', app.t('speech.readAloud'));
   await captureScreen('show-phrase-speaking');
+});
+
+test('short phrase in Show Mode', async ({ app, captureScreen, interfaceLanguage }) => {
+  await openItalianPhrases(app, interfaceLanguage);
+  await pressPhrase(app, 'emergency.help');
+  await captureScreen('show-phrase-short');
 });
 
 test('heard phrase in Show Mode', async ({ app, captureScreen, interfaceLanguage }) => {
