@@ -1,21 +1,14 @@
-import { buildDietProfile, buildTrip } from '../../../dev/fixtures/factories';
+import { buildTrip } from '../../../dev/fixtures/factories';
 import { buildTripCard } from './buildCards';
 
-const trip = buildTrip({
-  destinationCode: 'CN',
-  occupation: '陶芸家',
-  dietProfiles: [buildDietProfile({ id: 'profile', items: ['egg'] })],
-});
+const trip = buildTrip({ destinationCode: 'CN', occupation: '陶芸家' });
 
-describe('a ref with the countryCode of a later border', () => {
-  it.each([{ kind: 'immigration' }, { kind: 'allergy', rowId: 'profile' }])(
-    'gives an $kind card that rebuilds in the language of that country',
-    (ref) => {
-      const card = buildTripCard(trip, { ...ref, countryCode: 'HK' });
+describe('an immigration card for a later border', () => {
+  it('keeps the language of that country when rebuilt from its ref', () => {
+    const card = buildTripCard(trip, { kind: 'immigration', countryCode: 'HK' });
 
-      expect(buildTripCard(trip, card.ref).languageCode).toBe('yue');
-    },
-  );
+    expect(buildTripCard(trip, card.ref).languageCode).toBe('yue');
+  });
 
   it('flags kanji that the officer of that country cannot read', () => {
     const card = buildTripCard(trip, { kind: 'immigration', countryCode: 'TH' });

@@ -19,6 +19,8 @@
 // fieldRef: { name, collection, rowId, field } locates a value in its editor.
 import { detectTextLanguage, isUnreadableIn } from './readability';
 
+const TRANSLATED_ROLES = ['translation', 'gloss'];
+
 /** `ref` is the argument with which `buildCard` builds the card again. */
 export function createCard({ ref, blocks, ...properties }) {
   const missingFields = [];
@@ -39,11 +41,11 @@ export function createCard({ ref, blocks, ...properties }) {
   };
 }
 
-/** Drops a translation that reads the same as an earlier line, as "Transit" does in French. */
+/** Drops a translation or gloss that repeats an earlier line, as "Transit" does in French. */
 export function omitRepeatedTranslations(lines) {
   return lines.filter(
     ({ role, text }, index) =>
-      role !== 'translation' || lines.findIndex((line) => line.text === text) === index,
+      !TRANSLATED_ROLES.includes(role) || lines.findIndex((line) => line.text === text) === index,
   );
 }
 

@@ -34,6 +34,12 @@ describe('createBundledLines', () => {
 });
 
 describe('omitRepeatedTranslations', () => {
+  it('omits a Japanese gloss that repeats the text', () => {
+    const lines = createBundledLines('zh-Hans', (code) => (code === 'en' ? 'Student' : '学生'));
+
+    expect(omitRepeatedTranslations(lines).map(({ text }) => text)).toEqual(['学生', 'Student']);
+  });
+
   it('omits an English line that repeats the text', () => {
     const lines = createBundledLines('fr', (code) => (code === 'ja' ? '乗り継ぎ' : 'Transit'));
 
