@@ -54,5 +54,6 @@ const styles = StyleSheet.create({
   content: { gap: spacing.lg, padding: spacing.xl, paddingTop: spacing.xxl },
   heading: { alignItems: 'center', gap: spacing.md },
   actions: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm },
-  action: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  // With maxWidth in place of flexShrink, Yoga can leave a lone button at its minWidth.
+  action: { flexGrow: 1, flexShrink: 1, minWidth: '45%' },
 });
