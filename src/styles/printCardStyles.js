@@ -40,13 +40,13 @@ export const PRINT_CARD_STYLES = `
 .alert, .alert p { color: ${onSevere}; }
 .blank { margin-bottom: 1mm; padding-top: 4.5mm; border-bottom: 0.75pt dotted ${text}; color: ${supportingText}; font-size: 6.5pt; text-align: right; }
 
-.wallet-card { display: flex; width: 171.2mm; max-width: 100%; margin: 4mm auto 0; border: 0.75pt dashed; font-size: 6.5pt; }
+.wallet-card { display: flex; width: 171.2mm; max-width: 100%; margin: 3mm auto 0; border: 0.75pt dashed; font-size: 6.5pt; }
 .wallet-card.short { font-size: 9pt; }
 .wallet-side { display: flex; flex: 1; flex-direction: column; justify-content: space-between; min-width: 0; min-height: 53.5mm; padding: 2mm 2.5mm; line-height: 1.2; }
 .wallet-side + .wallet-side { border-left: 0.5pt solid ${rule}; }
 /* Chinese and Thai say the same in less room, and their glyphs need a larger size. */
-.wallet-side:is(:lang(zh), :lang(yue)) { font-size: max(1em, 8pt); }
-.wallet-side:lang(th) { font-size: max(1em, 7pt); }
+.wallet-side:is(.zh-Hans, .zh-Hant, .yue) { font-size: max(1em, 8pt); }
+.wallet-side.th { font-size: max(1em, 7pt); }
 .wallet-side :lang(th) { line-height: 1.4; }
 .wallet-side .block { gap: 1.5mm; padding: 0.3mm 0; }
 .wallet-side .block svg { width: 1.75em; height: 1.75em; }

@@ -31,7 +31,7 @@ export function renderWalletCard({ front, back }, { t }) {
   return html`
     <div class="unbroken">
       <article class="wallet-card ${[front, back].every(isShortCard) && 'short'}">
-        <div class="wallet-side" lang="${front.languageCode}">
+        <div class="wallet-side ${front.languageCode}">
           <div>${renderBlocks(front)}</div>
         </div>
         <div class="wallet-side">
