@@ -21,7 +21,7 @@ export function ValueTile({ label, value, valueVariant = 'header', onPress }) {
       style={styles.tile}
       onPress={onPress}
     >
-      <AppText variant="caption" color={colors.supportingText}>
+      <AppText variant="caption" color={colors.supportingText} align="center" style={styles.label}>
         {label}
       </AppText>
       <AppText variant={valueVariant}>{value}</AppText>
@@ -34,11 +34,11 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     alignItems: 'center',
-    minWidth: '30%',
     maxWidth: '100%',
     paddingHorizontal: spacing.xs,
     paddingVertical: 6,
     borderRadius: radii.tile,
     backgroundColor: colors.bar,
   },
+  label: { minWidth: 68 },
 });
