@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import {
   buildDietProfile,
@@ -49,6 +49,17 @@ describe('the first trip', () => {
     await openPicker('Destination');
 
     expect(screen.getAllByRole('radio')).toHaveLength(19);
+  });
+
+  it("picks a destination after VoiceOver's double tap", async () => {
+    await fireEventAsync(
+      screen.getByRole('button', { name: /^Destination: / }),
+      'accessibilityTap',
+    );
+
+    await selectRadio('France');
+
+    expect(screen.getByRole('button', { name: 'Destination: France' })).toBeOnTheScreen();
   });
 
   it.each(['Save', 'Add stay'])(

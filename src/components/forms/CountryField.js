@@ -1,10 +1,8 @@
-import { useMemo, useRef } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 
-import { COUNTRY_CODES, getCountry } from '../../data/countries';
-import { getInterfaceName } from '../../data/getInterfaceName';
 import { useFormField } from '../../hooks/useFormField';
 import { colors, radii, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
@@ -12,18 +10,20 @@ import { Flag } from '../common/Flag';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
+import { OptionSheet } from '../common/OptionSheet';
+import { listCountryOptions } from '../emergency/listCountryOptions';
 import { FieldFrame } from './FieldFrame';
 import { SelectBox } from './SelectBox';
 
-function renderCountry({ code, name }, isSelected) {
+function renderCountry({ label, leading }, isSelected) {
   return (
     <ListRow
       accessible
       role="radio"
-      aria-label={name}
+      aria-label={label}
       aria-checked={isSelected}
-      leading={<Flag countryCode={code} size={28} />}
-      title={name}
+      leading={leading}
+      title={label}
       trailing={isSelected && <Icon name="checkmark-circle" size={24} color={colors.accent} />}
       style={styles.option}
     />
@@ -35,15 +35,10 @@ export function CountryField({ name, label, hint, fallbackCode }) {
   const { t, i18n } = useTranslation();
   const { value, errorMessage, frameRef, commitValue } = useFormField({ name, label });
   const dropdownRef = useRef(null);
-  const countries = useMemo(
-    () =>
-      COUNTRY_CODES.map((code) => ({
-        code,
-        name: getInterfaceName(getCountry(code), i18n.language),
-      })),
-    [i18n.language],
-  );
-  const country = countries.find(({ code }) => code === (value ?? fallbackCode));
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const options = useMemo(() => listCountryOptions(i18n.language), [i18n.language]);
+  const selectedOption = options.find((option) => option.value === (value ?? fallbackCode));
+  const selectCountry = (code) => commitValue(code === fallbackCode ? null : code);
 
   const header = (
     <View style={styles.header}>
@@ -60,6 +55,7 @@ export function CountryField({ name, label, hint, fallbackCode }) {
   );
 
   // Dropdown gives its own button and rows no role, so both are drawn here and its text is hidden.
+  // VoiceOver reads its open list as one element, so VoiceOver's double tap opens a sheet instead.
   return (
     <FieldFrame ref={frameRef} label={label} errorMessage={errorMessage} hint={hint}>
       <Dropdown
@@ -67,9 +63,9 @@ export function CountryField({ name, label, hint, fallbackCode }) {
         mode="modal"
         dropdownPosition="bottom"
         autoScroll={false}
-        data={countries}
-        valueField="code"
-        value={country?.code}
+        data={options}
+        valueField="value"
+        value={selectedOption?.value}
         activeColor={colors.input}
         backgroundColor={colors.backdrop}
         containerStyle={styles.list}
@@ -78,7 +74,7 @@ export function CountryField({ name, label, hint, fallbackCode }) {
         flatListProps={{
           role: 'radiogroup',
           accessibilityLabel: label,
-          initialNumToRender: countries.length,
+          initialNumToRender: options.length,
           ListHeaderComponent: header,
           stickyHeaderIndices: [0],
         }}
@@ -86,16 +82,26 @@ export function CountryField({ name, label, hint, fallbackCode }) {
         renderRightIcon={(isOpen) => (
           <SelectBox
             label={label}
-            valueText={country?.name}
-            leading={country && <Flag countryCode={country.code} />}
+            valueText={selectedOption?.label}
+            leading={selectedOption && <Flag countryCode={selectedOption.value} />}
             isOpen={isOpen}
             hasError={Boolean(errorMessage)}
             style={styles.button}
+            onAccessibilityTap={() => setIsSheetOpen(true)}
           />
         )}
         onFocus={() => Keyboard.dismiss()}
-        onChange={({ code }) => commitValue(code === fallbackCode ? null : code)}
+        onChange={(option) => selectCountry(option.value)}
       />
+      {isSheetOpen && (
+        <OptionSheet
+          title={label}
+          options={options}
+          selectedValue={selectedOption?.value}
+          onSelect={selectCountry}
+          onDismiss={() => setIsSheetOpen(false)}
+        />
+      )}
     </FieldFrame>
   );
 }

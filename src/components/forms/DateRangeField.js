@@ -7,7 +7,7 @@ import { FieldRow } from './FieldRow';
  * Two date fields, each `{ name, label }`, that share one full-width message area. For a valid
  * range, `describeRange(startDate, endDate)` returns `{ lengthText, warningMessage }`.
  */
-export function DateRangeField({ start, end, hint, describeRange, onChangeStart }) {
+export function DateRangeField({ start, end, describeRange, onChangeStart }) {
   const { frameRef: startFrameRef, ...startField } = useFormField(start);
   const { frameRef: endFrameRef, ...endField } = useFormField(end);
   const errorMessage = startField.errorMessage ?? endField.errorMessage;
@@ -24,7 +24,7 @@ export function DateRangeField({ start, end, hint, describeRange, onChangeStart 
   }
 
   return (
-    <FieldFrame errorMessage={errorMessage} warningMessage={warningMessage} hint={hint}>
+    <FieldFrame errorMessage={errorMessage} warningMessage={warningMessage}>
       <FieldRow>
         <FieldFrame ref={startFrameRef} label={start.label}>
           <DateTimeBox

@@ -8,7 +8,7 @@ import { SelectedValue } from './SelectedValue';
  * A button shaped like an input that shows `valueText` and opens a picker. Without `onPress`, an
  * ancestor handles the press. The other props are those of SelectedValue.
  */
-export function SelectBox({ label, style, onPress, ...valueProps }) {
+export function SelectBox({ label, style, onPress, onAccessibilityTap, ...valueProps }) {
   const { t } = useTranslation();
   const text = valueProps.valueText ?? valueProps.placeholder ?? t('common.select');
   const Container = onPress ? Touchable : View;
@@ -20,6 +20,7 @@ export function SelectBox({ label, style, onPress, ...valueProps }) {
       aria-label={`${label}: ${text}`}
       style={style}
       onPress={onPress}
+      onAccessibilityTap={onAccessibilityTap}
     >
       <SelectedValue {...valueProps} />
     </Container>

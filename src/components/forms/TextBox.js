@@ -1,9 +1,12 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 
 import { getTypeface } from '../../styles/fonts';
-import { colors, spacing, textVariants } from '../../styles/tokens';
+import { colors, getOutline, spacing, textVariants } from '../../styles/tokens';
 import { InputBox } from './InputBox';
+
+// iOS dims the selection's colour by itself; Android paints it as given, over which text is unreadable.
+const SELECTION_COLOR = Platform.OS === 'android' ? getOutline(colors.accent) : colors.accent;
 
 /**
  * An uncontrolled text input. It takes no `value` or `maxLength`, because either one replaces
@@ -26,7 +29,9 @@ export function TextBox({ ref, label, leading, trailing, hasError, onBlur, ...in
         keyboardAppearance="dark"
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.placeholder}
-        selectionColor={colors.accent}
+        selectionColor={SELECTION_COLOR}
+        selectionHandleColor={colors.accent}
+        cursorColor={colors.accent}
         style={[styles.input, inputProps.multiline && styles.multiline]}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
