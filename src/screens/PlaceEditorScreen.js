@@ -48,13 +48,13 @@ export function PlaceEditorScreen() {
         label={t('places.makeCard')}
         hint={t('places.makeCardHint')}
       />
+      <RowCountryField trip={trip} />
       <TextField
         multiline
         name="note"
         label={t('places.note')}
         placeholder={t('places.notePlaceholder')}
       />
-      <RowCountryField trip={trip} />
     </EditorScreen>
   );
 }

@@ -33,6 +33,7 @@ export function StayEditorScreen() {
         findWarning={findWarning}
       />
       <AddressFields findWarning={findWarning} />
+      <RowCountryField trip={trip} />
       <StayDatesField trip={trip} stayId={savedRow?.id} onChangeCheckIn={updateCountryForDate} />
       <FieldRow>
         <CardTextField
@@ -62,7 +63,6 @@ export function StayEditorScreen() {
           findWarning={findWarning}
         />
         <TextField name="phone" label={t('stays.phone')} inputMode="tel" />
-        <RowCountryField trip={trip} />
       </FormSection>
     </EditorScreen>
   );

@@ -118,6 +118,15 @@ describe('address search', () => {
     });
   });
 
+  it('empties the search box once a result is picked', async () => {
+    await openStay();
+    await enterText('Search address', 'Lilas');
+
+    await pressButton(/^Hôtel des Lilas/);
+
+    expect(screen.queryByDisplayValue('Lilas')).toBeNull();
+  });
+
   it('replaces the name that an earlier result filled', async () => {
     const saveStay = await openStay();
     await enterText('Search address', 'Lilas');

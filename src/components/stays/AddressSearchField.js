@@ -15,18 +15,22 @@ import { SearchBox } from '../forms/SearchBox';
 export function AddressSearchField({ onSelect }) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
+  // The search box is uncontrolled, so a new key is what empties it.
+  const [searchBoxKey, setSearchBoxKey] = useState(0);
   const { status, addresses } = useAddressSearch(text);
   const hasAddresses = addresses.length > 0;
 
   function selectAddress(address) {
     Keyboard.dismiss();
     setText('');
+    setSearchBoxKey(searchBoxKey + 1);
     onSelect(address);
   }
 
   return (
     <FieldFrame label={t('addressSearch.label')} hint={hasAddresses && t('addressSearch.credit')}>
       <SearchBox
+        key={searchBoxKey}
         label={t('addressSearch.label')}
         placeholder={t('addressSearch.placeholder')}
         onChangeText={setText}
