@@ -61,7 +61,6 @@ export const Timeline = memo(function Timeline({ trip, today }) {
     <>
       <DayStrip
         sections={sections}
-        initialIndex={initialIndex}
         selectedIndex={Math.min(selectedIndex, sections.length - 1)}
         today={today}
         onSelect={jumpToSection}
