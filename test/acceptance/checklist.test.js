@@ -32,3 +32,15 @@ it('says why a filled field is still open', async () => {
 
   expect(screen.getByText('Cannot be read there')).toBeOnTheScreen();
 });
+
+it('labels the stay that an open field belongs to', async () => {
+  await openChecklist(bangkokTrip, { guestName: null });
+
+  expect(screen.getByRole('button', { name: /^Guest name/ })).toHaveTextContent(/Stay: Baan Rim/);
+});
+
+it('lists the done fields of a stay in one row under its name', async () => {
+  await openChecklist(bangkokTrip, { bookingRef: null });
+
+  expect(screen.getByRole('button', { name: /^Baan Rim Nam/ })).toHaveTextContent(/guest name/);
+});

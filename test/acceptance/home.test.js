@@ -28,6 +28,12 @@ describe('ticket', () => {
     expect(screen.getByText('In 32 days')).toBeOnTheScreen();
   });
 
+  it('says that a trip has several countries', async () => {
+    await renderApp({ trips: [shanghaiTrip] });
+
+    expect(screen.getByText('China and more')).toBeOnTheScreen();
+  });
+
   it('recounts the day on returning to the foreground in a new time zone', async () => {
     const { services } = await renderApp({ trips: [parisTrip], now: '2027-05-05T16:00Z' });
     expect(screen.getByText('Day 4 of 7')).toBeOnTheScreen();
@@ -48,6 +54,27 @@ it.each([
   expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
+describe('a trip with no rows', () => {
+  beforeEach(() => renderApp({ trips: [buildTrip()] }));
+
+  it.each([
+    [/^Add outbound flight/, 'Outbound'],
+    [/^Add return flight/, 'Return'],
+  ])('opens a new flight from %s', async (buttonName, expectedDirection) => {
+    await pressButton(buttonName);
+
+    expect(screen.getByRole('radio', { name: expectedDirection })).toBeChecked();
+  });
+
+  it('stops asking for a stay once it is saved', async () => {
+    await pressButton(/^Add stay/);
+
+    await pressButton('Save');
+
+    expect(screen.queryByRole('button', { name: /^Add stay/ })).toBeNull();
+  });
+});
+
 describe('cards', () => {
   it('shows the card needed now in one tap', async () => {
     await renderApp({ trips: [parisTrip], ...PARIS_ARRIVAL });
@@ -55,6 +82,12 @@ describe('cards', () => {
     await pressButton(/^Immigration/);
 
     expect(screen.getByText('NH216')).toBeOnTheScreen();
+  });
+
+  it('names the airport in the interface language beside its local name', async () => {
+    await renderApp({ trips: [bangkokTrip], now: '2027-05-08T12:00Z', timeZone: 'Asia/Bangkok' });
+
+    expect(screen.getByRole('button', { name: /^Suvarnabhumi/ })).toBeOnTheScreen();
   });
 
   it('shows any card in two taps', async () => {

@@ -1,6 +1,6 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
-import { buildPlace, buildTrip } from '../../dev/fixtures/factories';
+import { buildPlace, buildStay, buildTrip } from '../../dev/fixtures/factories';
 import { SAMPLES } from '../../dev/fixtures/samples';
 import { openTripEditor } from '../editorActions';
 import { enterText, pressButton } from '../userActions';
@@ -73,6 +73,12 @@ describe('a list of three places', () => {
 
     expect(getRow('Rodin')).toBeOnTheScreen();
   });
+});
+
+it('names the country of a stay outside the destination', async () => {
+  await openTripEditor(buildTrip({ stays: [buildStay({ countryCode: 'BE' })] }));
+
+  expect(screen.getByText('3 nights from Mon 3 May, Belgium')).toBeOnTheScreen();
 });
 
 describe('a trip at the row limit', () => {

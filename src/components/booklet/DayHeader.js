@@ -60,5 +60,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
+    paddingVertical: spacing.sm,
   },
 });

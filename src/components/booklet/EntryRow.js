@@ -10,8 +10,8 @@ import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 import { Panel } from '../common/Panel';
+import { COLLECTION_ICONS } from '../trips/collectionIcons';
 import { describeEntry } from './describeEntry';
-import { ENTRY_KINDS } from './entryKinds';
 import { TimelineRow } from './TimelineRow';
 
 /** A flight, stay or place on the timeline. The row opens its editor, the ivory button its card. */
@@ -20,22 +20,26 @@ export function EntryRow({ entry }) {
   const isNarrow = useIsNarrow();
   const openEditor = useOpenEditor();
   const showCard = useShowCard();
-  const { collection, icon, color } = ENTRY_KINDS[entry.type];
-  const { time, note, ...textProps } = describeEntry(entry, i18n);
+  const { icon, iconColor } = COLLECTION_ICONS[entry.collection];
+  const { time, subtitle, note, ...textProps } = describeEntry(entry, i18n);
   const cardRef = getEntryCardRef(entry);
+  const isFlight = entry.type === 'flight';
+  // A flight's two ends need the panel's full width to stay on one line.
+  const footerText = isFlight ? subtitle : note;
 
   return (
-    <TimelineRow time={time} color={color}>
+    <TimelineRow time={time} color={iconColor}>
       <Panel style={styles.panel}>
         <View style={styles.controls}>
           <ListRow
             {...textProps}
             icon={isNarrow ? null : icon}
-            iconColor={color}
-            numberOfLines={entry.type === 'flight' ? undefined : 3}
-            trailing={cardRef ? null : undefined}
+            iconColor={iconColor}
+            subtitle={isFlight ? null : subtitle}
+            numberOfLines={isFlight ? undefined : 3}
+            trailing={cardRef || isNarrow ? null : undefined}
             style={styles.row}
-            onPress={() => openEditor({ collection, rowId: entry.row.id })}
+            onPress={() => openEditor({ collection: entry.collection, rowId: entry.row.id })}
           />
           {cardRef && (
             <IconButton
@@ -48,10 +52,10 @@ export function EntryRow({ entry }) {
             />
           )}
         </View>
-        {Boolean(note) && (
-          <View style={styles.note}>
+        {Boolean(footerText) && (
+          <View style={styles.footer}>
             <AppText selectable variant="caption" color={colors.supportingText}>
-              {note}
+              {footerText}
             </AppText>
           </View>
         )}
@@ -65,5 +69,5 @@ const styles = StyleSheet.create({
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   row: { flex: 1, minHeight: 64 },
   cardButton: { borderRadius: radii.tile },
-  note: { paddingVertical: spacing.md, borderTopWidth: 1, borderTopColor: colors.border },
+  footer: { paddingVertical: spacing.md, borderTopWidth: 1, borderTopColor: colors.border },
 });

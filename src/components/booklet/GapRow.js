@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { colors, getOutline, radii, sizes, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -11,12 +12,14 @@ import { TimelineRow } from './TimelineRow';
  * `{ text, icon, label, onPress }`, and `children` go under it.
  */
 export function GapRow({ time, color, icon, title, action, isResolved = false, children }) {
+  const isNarrow = useIsNarrow();
+
   return (
     <TimelineRow time={time} color={color} markerHeight={sizes.control}>
       <View style={[styles.box, !isResolved && styles.openBox]}>
         <View style={styles.content}>
           <View style={styles.message}>
-            <Icon name={icon} />
+            {!isNarrow && <Icon name={icon} />}
             <AppText variant="small" color={colors.supportingText} style={styles.title}>
               {title}
             </AppText>

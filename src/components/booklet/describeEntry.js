@@ -1,18 +1,17 @@
-import { findAirport } from '../../data/airports';
+import { findAirport, getAirportNames } from '../../data/airports';
 import { detectTextLanguage } from '../../domain/cards/readability';
 import { countNights } from '../../domain/trips/durations';
 import { formatRoute } from '../../domain/trips/flights';
 import { countDaysBetween, getDatePart, getTimePart } from '../../utils/calendarDates';
 import { formatMonthDay } from '../../utils/formatDates';
+import { joinParts } from '../../utils/formatText';
 
 // Keeps an airport and its time on one line.
 const NO_BREAK_SPACE = '\u00A0';
 
-const joinParts = (parts, separator) => parts.filter(Boolean).join(separator);
-
 function getCityName(airportCode, language) {
   const airport = findAirport(airportCode);
-  return (language === 'ja' && airport?.cityJa) || airport?.cityEn || airportCode;
+  return airport ? getAirportNames(airport, language).city : airportCode;
 }
 
 /** `BKK 23:15 → NRT 07:30(+1)`. Both ends show their date when the departure is not on `date`. */

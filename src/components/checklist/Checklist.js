@@ -4,13 +4,25 @@ import { StyleSheet, View } from 'react-native';
 
 import { useChecklist } from '../../hooks/useChecklist';
 import { spacing } from '../../styles/tokens';
+import { groupItems } from '../../utils/groupItems';
 import { ListGroup } from '../common/ListGroup';
 import { SectionTitle } from '../common/SectionTitle';
-import { ChecklistRow } from './ChecklistRow';
+import { DoneItemsRow, OpenItemRow } from './ChecklistRows';
 import { ChecklistSummary } from './ChecklistSummary';
 
-function createSection(titleKey, items) {
-  return items.length > 0 ? [{ id: titleKey, titleKey }, ...items] : [];
+function createSection(titleKey, rows) {
+  return rows.length > 0 ? [{ key: titleKey, type: 'title' }, ...rows] : [];
+}
+
+function listRows({ openItems, doneItems }) {
+  const openRows = openItems.map((item) => ({ key: item.id, type: 'open', item }));
+  const doneItemsByRecord = groupItems(doneItems, (item) => `${item.type}:${item.fieldRef?.rowId}`);
+  const doneRows = [...doneItemsByRecord].map(([key, items]) => ({ key, type: 'done', items }));
+
+  return [
+    ...createSection('checklist.open', openRows),
+    ...createSection('checklist.done', doneRows),
+  ];
 }
 
 /** The open items of the checklist of `trip`, then those that are done. */
@@ -18,14 +30,21 @@ export function Checklist({ trip }) {
   const { t } = useTranslation();
   const checklist = useChecklist(trip);
 
+  function renderRow({ item: row }) {
+    if (row.type === 'open') return <OpenItemRow item={row.item} trip={trip} />;
+    if (row.type === 'done') return <DoneItemsRow items={row.items} trip={trip} />;
+    return (
+      <View style={styles.title}>
+        <SectionTitle title={t(row.key)} />
+      </View>
+    );
+  }
+
   return (
     <FlashList
-      data={[
-        ...createSection('checklist.open', checklist.openItems),
-        ...createSection('checklist.done', checklist.doneItems),
-      ]}
-      keyExtractor={(item) => item.id}
-      getItemType={(item) => item.status ?? 'title'}
+      data={listRows(checklist)}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.type}
       // The list would otherwise follow a completed item down into the done section.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
@@ -34,15 +53,7 @@ export function Checklist({ trip }) {
           <ChecklistSummary checklist={checklist} openHint={t('checklist.openHint')} />
         </ListGroup>
       }
-      renderItem={({ item }) =>
-        item.titleKey ? (
-          <View style={styles.title}>
-            <SectionTitle title={t(item.titleKey)} />
-          </View>
-        ) : (
-          <ChecklistRow item={item} trip={trip} />
-        )
-      }
+      renderItem={renderRow}
     />
   );
 }

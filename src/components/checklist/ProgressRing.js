@@ -29,7 +29,7 @@ export function ProgressRing({ percentage }) {
           )}
         </Svg>
       </View>
-      <AppText variant="captionStrong" languageCode="en">
+      <AppText variant="captionStrong" languageCode="en" maxFontSizeMultiplier={1.3}>
         {`${percentage}%`}
       </AppText>
     </View>
@@ -43,6 +43,6 @@ const styles = StyleSheet.create({
     minWidth: SIZE,
     minHeight: SIZE,
     aspectRatio: 1,
-    padding: spacing.sm,
+    padding: STROKE_WIDTH + spacing.xs,
   },
 });

@@ -1,9 +1,8 @@
 import { countNights } from '../../domain/trips/durations';
 import { formatMonthDay } from '../../utils/formatDates';
-
-const SUMMARY_ITEM_COUNT = 2;
-
-const capitalizeText = (text) => text.charAt(0).toUpperCase() + text.slice(1);
+import { capitalizeText } from '../../utils/formatText';
+import { describeDietProfile } from '../allergy/describeDietProfile';
+import { describeRow } from '../trips/describeRow';
 
 function getItemName({ type, fieldRef }, { t, language }) {
   if (type === 'field') return t(`cards.fields.${fieldRef.name}`);
@@ -14,35 +13,49 @@ function getItemName({ type, fieldRef }, { t, language }) {
   return t(type === 'diet' ? 'checklist.diet' : 'checklist.nights');
 }
 
-/** Names the row that has the field, which tells apart the same field of several rows. */
-function getRowName({ collection, rowId }, trip, { t, language }) {
+/** Names the row that has the field. A stay with no name goes by its dates. */
+function getRowName({ collection, rowId }, trip, i18n) {
   const row = trip[collection].find(({ id }) => id === rowId);
-  const name = row.name ?? row.localName ?? row.flightNo ?? row.personName;
-  if (name || collection !== 'stays') return name;
-  return t('cards.nightsFrom', {
-    date: formatMonthDay(row.checkIn, language),
-    count: countNights(row),
+  if (collection === 'dietProfiles') return describeDietProfile(row, i18n).title;
+  const { title, subtitle } = describeRow(trip, collection, row, i18n);
+  return collection === 'stays' && !row.name && !row.localName ? subtitle : title;
+}
+
+function getOpenItemDetail({ type, fieldRef }, trip, i18n) {
+  const { t } = i18n;
+  if (type === 'diet') return t('checklist.dietHint');
+  if (type === 'stayGap')
+    return t('checklist.stayGapHint', { count: countNights(fieldRef.initialValues) });
+  if (!fieldRef.rowId) return null;
+  return t(`checklist.rowLabels.${fieldRef.collection}`, {
+    name: getRowName(fieldRef, trip, i18n),
   });
 }
 
-function getItemDetail({ type, status, fieldRef }, trip, i18n) {
-  if (type === 'stayGap')
-    return i18n.t('checklist.stayGapHint', { count: countNights(fieldRef.initialValues) });
-  if (type === 'diet' && status === 'missing') return i18n.t('checklist.dietHint');
-  return type === 'field' && fieldRef.rowId ? getRowName(fieldRef, trip, i18n) : null;
-}
-
-/** Returns the `title` and `subtitle` of a checklist item of `trip`, in the language of `i18n`. */
-export function describeChecklistItem(item, trip, i18n) {
+/** Returns the `title` and `subtitle` of an open checklist item of `trip`. */
+export function describeOpenItem(item, trip, i18n) {
   return {
     title: capitalizeText(getItemName(item, i18n)),
-    subtitle: getItemDetail(item, trip, i18n),
+    subtitle: getOpenItemDetail(item, trip, i18n),
   };
 }
 
-/** Returns one line that names the first of `openItems`. */
+/** Returns the record that the done `items` share as `title`, and their fields as `subtitle`. */
+export function describeDoneItems(items, trip, i18n) {
+  const [{ type, fieldRef }] = items;
+  const names = new Set(items.map((item) => getItemName(item, i18n)));
+  const nameList = capitalizeText([...names].join(i18n.t('common.separator')));
+  if (type !== 'field') return { title: nameList };
+
+  return {
+    title: fieldRef.rowId ? getRowName(fieldRef, trip, i18n) : i18n.t('tripEditor.immigration'),
+    subtitle: nameList,
+  };
+}
+
+/** Returns one line that names the first of `openItems`, or null when there is none. */
 export function summarizeOpenItems(openItems, i18n) {
-  const names = openItems.slice(0, SUMMARY_ITEM_COUNT).map((item) => getItemName(item, i18n));
-  const summary = capitalizeText([...new Set(names)].join(i18n.t('common.separator')));
-  return openItems.length > SUMMARY_ITEM_COUNT ? i18n.t('checklist.andMore', { summary }) : summary;
+  if (openItems.length === 0) return null;
+  const summary = capitalizeText(getItemName(openItems[0], i18n));
+  return openItems.length > 1 ? i18n.t('checklist.andMore', { summary }) : summary;
 }

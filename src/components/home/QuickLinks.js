@@ -3,9 +3,10 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { colors, radii, spacing } from '../../styles/tokens';
+import { colors, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
+import { Panel } from '../common/Panel';
 import { Touchable } from '../common/Touchable';
 
 const MAX_SINGLE_ROW_FONT_SCALE = 1.3;
@@ -31,10 +32,12 @@ export const QuickLinks = memo(function QuickLinks() {
           style={[styles.link, fontScale > MAX_SINGLE_ROW_FONT_SCALE && styles.halfWidthLink]}
           onPress={() => navigation.navigate(routeName)}
         >
-          <Icon name={icon} size={24} color={colors.accent} />
-          <AppText variant="captionStrong" align="center">
-            {t(labelKey)}
-          </AppText>
+          <Panel style={styles.panel}>
+            <Icon name={icon} size={24} color={colors.accent} />
+            <AppText variant="captionStrong" align="center">
+              {t(labelKey)}
+            </AppText>
+          </Panel>
         </Touchable>
       ))}
     </View>
@@ -43,16 +46,13 @@ export const QuickLinks = memo(function QuickLinks() {
 
 const styles = StyleSheet.create({
   links: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  link: {
+  link: { flexGrow: 1, flexBasis: '20%' },
+  halfWidthLink: { flexBasis: '40%' },
+  panel: {
     flexGrow: 1,
-    flexBasis: '20%',
     alignItems: 'center',
     gap: spacing.xs,
+    paddingHorizontal: 0,
     paddingVertical: spacing.md,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radii.panel,
-    backgroundColor: colors.panel,
   },
-  halfWidthLink: { flexBasis: '40%' },
 });

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useGuardedAction } from '../../hooks/useGuardedAction';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useTripStore } from '../../hooks/useStores';
 import { spacing } from '../../styles/tokens';
 import { Button } from '../common/Button';
@@ -12,12 +13,13 @@ import { Panel } from '../common/Panel';
 export function ShelveOffer() {
   const { t } = useTranslation();
   const shelveActiveTrip = useTripStore((state) => state.shelveActiveTrip);
+  const isNarrow = useIsNarrow();
   const runAction = useGuardedAction();
 
   return (
     <Panel style={styles.panel}>
       <ListRow
-        icon="home"
+        icon={isNarrow ? null : 'home'}
         title={t('home.shelveOffer.title')}
         subtitle={t('home.shelveOffer.message')}
       />

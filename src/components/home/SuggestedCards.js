@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getDefaultLanguageCode } from '../../data/languages';
+import { findAirport, getAirportNames } from '../../data/airports';
 import { buildTripCard } from '../../domain/cards/buildCards';
 import { suggestCards } from '../../domain/trips/suggestCards';
 import { useShowCard } from '../../hooks/useShowCard';
@@ -16,9 +16,7 @@ import { Touchable } from '../common/Touchable';
 import { FeaturedCard } from './FeaturedCard';
 
 function buildSuggestedCards(trip, now) {
-  return suggestCards(trip, now).map((ref) =>
-    buildTripCard(trip, ref, ref.countryCode && getDefaultLanguageCode(ref.countryCode)),
-  );
+  return suggestCards(trip, now).map((ref) => buildTripCard(trip, ref));
 }
 
 /** Adds whose card it is to `label`, unless `card` is the traveller's own. */
@@ -27,11 +25,17 @@ function appendPerson(label, card, i18n) {
   return i18n.t('home.personCard', { label, person: describeDietProfile(card.row, i18n).title });
 }
 
-/** A place goes by the traveller's own name for it, since its card's title is in the local script. */
+function getDestinationName({ ref, row }, language) {
+  if (ref.kind === 'placeDestination') return row.name;
+  const airport = ref.kind === 'airportDestination' && findAirport(row.fromIata);
+  return airport ? getAirportNames(airport, language).name : null;
+}
+
+/** A destination goes by a name that the traveller can read, since its title is in the local script. */
 function getFeaturedLabel(card, i18n) {
-  const { ref, row, title } = card;
-  if (ref.kind === 'placeDestination' && row.name && row.name !== title.text) return row.name;
-  return appendPerson(i18n.t(`cards.kinds.${ref.kind}`), card, i18n);
+  const name = getDestinationName(card, i18n.language);
+  if (name && name !== card.title.text) return name;
+  return appendPerson(i18n.t(`cards.kinds.${card.ref.kind}`), card, i18n);
 }
 
 function CardShortcut({ card }) {
@@ -40,7 +44,7 @@ function CardShortcut({ card }) {
   const kindLabel = t(`home.cardLabels.${card.isSevere ? 'severeAllergy' : card.ref.kind}`);
 
   return (
-    <Touchable style={styles.shortcut} onPress={() => showCard(card.ref, card.languageCode)}>
+    <Touchable style={styles.shortcut} onPress={() => showCard(card.ref)}>
       <Icon
         name={CARD_ICONS[card.ref.kind]}
         size={17}
@@ -67,7 +71,7 @@ export function SuggestedCards({ trip, now, title }) {
         <FeaturedCard
           card={firstCard}
           label={getFeaturedLabel(firstCard, i18n)}
-          onPress={() => showCard(firstCard.ref, firstCard.languageCode)}
+          onPress={() => showCard(firstCard.ref)}
         />
         {otherCards.length > 0 && (
           <View style={styles.shortcuts}>
@@ -93,6 +97,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderRadius: radii.input,
     backgroundColor: cardColors.control,
   },

@@ -3,8 +3,6 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getCountry } from '../../data/countries';
-import { getInterfaceName } from '../../data/getInterfaceName';
 import { countTripDays } from '../../domain/trips/durations';
 import { getTripTitle } from '../../domain/trips/getTripTitle';
 import { getTripProgress } from '../../domain/trips/itineraryTime';
@@ -12,9 +10,9 @@ import { colors, getOutline, radii, spacing } from '../../styles/tokens';
 import { ChecklistSummary } from '../checklist/ChecklistSummary';
 import { summarizeOpenItems } from '../checklist/describeChecklistItem';
 import { AppText } from '../common/AppText';
-import { Flag } from '../common/Flag';
 import { Tag } from '../common/Tag';
 import { Glow } from './Glow';
+import { TicketCountries } from './TicketCountries';
 import { TicketPerforation } from './TicketPerforation';
 import { TicketRoute } from './TicketRoute';
 
@@ -42,10 +40,7 @@ export const Ticket = memo(function Ticket({ trip, today, checklist }) {
       </View>
       <View style={styles.body}>
         <View style={styles.header}>
-          <Flag countryCode={trip.destinationCode} size={22} />
-          <AppText variant="small" color={colors.supportingText} style={styles.country}>
-            {getInterfaceName(getCountry(trip.destinationCode), i18n.language)}
-          </AppText>
+          <TicketCountries trip={trip} />
           <Tag label={describeProgress(progress, trip, t)} color={colors.highlight} />
         </View>
         <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4} numberOfLines={2}>
@@ -84,6 +79,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
   },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  country: { flexGrow: 1 },
   stub: { paddingHorizontal: spacing.xl },
 });

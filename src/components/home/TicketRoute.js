@@ -5,9 +5,9 @@ import { findOutboundRoute } from '../../domain/trips/journeys';
 import { colors, spacing } from '../../styles/tokens';
 import { formatDateWithWeekday } from '../../utils/formatDates';
 import { AppText } from '../common/AppText';
+import { DashedLine } from '../common/DashedLine';
 import { Flag } from '../common/Flag';
 import { Icon } from '../common/Icon';
-import { DashedLine } from '../common/DashedLine';
 
 function RouteEnd({ airportCode, countryCode }) {
   if (!airportCode) return <Flag countryCode={countryCode} size={28} />;

@@ -7,6 +7,7 @@ import { getTripProgress } from '../../domain/trips/itineraryTime';
 import { useChecklist } from '../../hooks/useChecklist';
 import { useItineraryDateTime } from '../../hooks/useItineraryDateTime';
 import { getDatePart } from '../../utils/calendarDates';
+import { MissingRows } from './MissingRows';
 import { QuickLinks } from './QuickLinks';
 import { ShelveOffer } from './ShelveOffer';
 import { SuggestedCards } from './SuggestedCards';
@@ -15,7 +16,7 @@ import { UpcomingEntries } from './UpcomingEntries';
 
 const UPCOMING_ENTRY_COUNT = 3;
 
-/** Home with an active trip. */
+/** Home with an active trip. Planning leads before the trip, and the cards during it. */
 export function TripDashboard({ trip }) {
   const { t } = useTranslation();
   const now = useItineraryDateTime(trip);
@@ -28,6 +29,7 @@ export function TripDashboard({ trip }) {
   return (
     <>
       <Ticket trip={trip} today={today} checklist={checklist} />
+      {phase === 'before' && <MissingRows trip={trip} today={today} />}
       <SuggestedCards
         trip={trip}
         now={now}
@@ -35,6 +37,7 @@ export function TripDashboard({ trip }) {
       />
       {phase === 'after' && <ShelveOffer />}
       <QuickLinks />
+      {phase === 'during' && <MissingRows trip={trip} today={today} />}
       {(phase !== 'after' || upcomingEntries.length > 0) && (
         <UpcomingEntries entries={upcomingEntries} />
       )}

@@ -1,17 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useOpenEditor } from '../../hooks/useOpenEditor';
 import { useClockStore, useToday } from '../../hooks/useStores';
 import { colors } from '../../styles/tokens';
 import { getDatePart, getTimePart, shiftDate } from '../../utils/calendarDates';
 import { formatMonthDay } from '../../utils/formatDates';
 import { describeEntry } from '../booklet/describeEntry';
-import { ENTRY_KINDS } from '../booklet/entryKinds';
 import { AppText } from '../common/AppText';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { SectionTitle } from '../common/SectionTitle';
+import { COLLECTION_ICONS } from '../trips/collectionIcons';
 
 /** Returns both times while the phone is not on Japan time, with Japan's date when that differs. */
 function describeClocks({ localDateTime, japanDateTime, today }, { t, language }) {
@@ -33,7 +34,8 @@ function UpcomingRow({ entry }) {
   const today = useToday();
   const { i18n } = useTranslation();
   const openEditor = useOpenEditor();
-  const { collection, icon, color } = ENTRY_KINDS[entry.type];
+  const isNarrow = useIsNarrow();
+  const { icon, iconColor } = COLLECTION_ICONS[entry.collection];
   const { time, note, ...textProps } = describeEntry(entry, i18n);
   // A date-line flight can be filed on the day before it departs.
   const date = entry.type === 'flight' ? getDatePart(entry.row.departLocal) : entry.date;
@@ -41,8 +43,8 @@ function UpcomingRow({ entry }) {
   return (
     <ListRow
       {...textProps}
-      icon={icon}
-      iconColor={color}
+      icon={isNarrow ? null : icon}
+      iconColor={iconColor}
       numberOfLines={entry.type === 'flight' ? undefined : 2}
       trailing={
         <View style={styles.schedule}>
@@ -52,7 +54,7 @@ function UpcomingRow({ entry }) {
           {Boolean(time) && <AppText variant="strong">{time}</AppText>}
         </View>
       }
-      onPress={() => openEditor({ collection, rowId: entry.row.id })}
+      onPress={() => openEditor({ collection: entry.collection, rowId: entry.row.id })}
     >
       {Boolean(note) && (
         <AppText variant="caption" color={colors.supportingText} numberOfLines={1}>

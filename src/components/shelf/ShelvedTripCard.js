@@ -6,11 +6,11 @@ import { countTripDays } from '../../domain/trips/durations';
 import { getTripTitle } from '../../domain/trips/getTripTitle';
 import { colors, sizes, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
+import { DashedLine } from '../common/DashedLine';
 import { Icon } from '../common/Icon';
 import { Panel } from '../common/Panel';
 import { Tag } from '../common/Tag';
 import { Touchable } from '../common/Touchable';
-import { DashedLine } from '../common/DashedLine';
 import { TripSummary } from '../trips/TripSummary';
 
 /** A trip on the shelf. Each of the three callbacks receives `trip`. */

@@ -6,18 +6,20 @@ import occupations from '../../data/occupations.json';
 import { getTranslation } from '../../data/pickLists';
 import { TRIP_PURPOSES } from '../../domain/schemas/tripSchema';
 import { findTripWarning } from '../../domain/trips/textWarnings';
+import { capitalizeText } from '../../utils/formatText';
 import { CardTextField } from '../forms/CardTextField';
 import { FormSection } from '../forms/FormSection';
 import { PickerField } from '../forms/PickerField';
 import { PickListField } from '../forms/PickListField';
+import { COLLECTION_ICONS } from './collectionIcons';
 import { CompanionCountField } from './CompanionCountField';
 
 // A relation is stored in lower case, as the immigration card prints it inside a sentence.
 function listOptions(records, language) {
-  return records.map((record) => {
-    const text = getTranslation(record, language);
-    return { value: record.id, label: text[0].toUpperCase() + text.slice(1) };
-  });
+  return records.map((record) => ({
+    value: record.id,
+    label: capitalizeText(getTranslation(record, language)),
+  }));
 }
 
 /** The trip's fields that only the immigration card uses. A field is cleared when it is hidden. */
@@ -30,7 +32,7 @@ export function ImmigrationFields() {
 
   return (
     <FormSection
-      icon="id-card"
+      {...COLLECTION_ICONS.trip}
       title={t('tripEditor.immigration')}
       hint={t('tripEditor.immigrationHint')}
     >

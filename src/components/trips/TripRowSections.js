@@ -1,22 +1,18 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useGuardedAction } from '../../hooks/useGuardedAction';
 import { useOpenEditor } from '../../hooks/useOpenEditor';
-import { colors } from '../../styles/tokens';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import { FormSection } from '../forms/FormSection';
 import { AddRowButton } from './AddRowButton';
+import { COLLECTION_ICONS } from './collectionIcons';
 import { DietSection } from './DietSection';
 import { SortableRowList } from './SortableRowList';
 import { TripSummary } from './TripSummary';
 
-const SECTIONS = [
-  { collection: 'flights', icon: 'airplane', iconColor: colors.info },
-  { collection: 'stays', icon: 'bed', iconColor: colors.accent },
-  { collection: 'places', icon: 'location', iconColor: colors.success },
-];
+const SORTABLE_COLLECTIONS = ['flights', 'stays', 'places'];
 
 /**
  * The rows of `trip`, which is null until a new trip is saved. A row's editor reads the stored trip,
@@ -28,6 +24,8 @@ export function TripRowSections({ trip, tripToShelve, willCopyProfiles, onSaveTr
   const openEditor = useOpenEditor();
   const runAction = useGuardedAction();
   const [pendingRequest, setPendingRequest] = useState(null);
+  // The lists are slow to mount and start below the first screenful, so they skip the first render.
+  const shouldRenderLists = useDeferredValue(true, false);
 
   async function saveAndOpenRow({ values, target }) {
     setPendingRequest(null);
@@ -47,17 +45,17 @@ export function TripRowSections({ trip, tripToShelve, willCopyProfiles, onSaveTr
     })();
   }
 
-  function renderSection({ collection, ...iconProps }) {
+  function renderSection(collection) {
     const count = trip?.[collection].length ?? 0;
     return (
       <FormSection
         key={collection}
-        {...iconProps}
+        {...COLLECTION_ICONS[collection]}
         title={t(`${collection}.title`)}
         hint={count === 0 && t(`${collection}.emptyHint`)}
         detail={count > 0 && t('rows.count', { count })}
       >
-        {count > 0 && (
+        {count > 0 && shouldRenderLists && (
           <SortableRowList
             trip={trip}
             collection={collection}
@@ -71,7 +69,7 @@ export function TripRowSections({ trip, tripToShelve, willCopyProfiles, onSaveTr
 
   return (
     <>
-      {SECTIONS.map(renderSection)}
+      {SORTABLE_COLLECTIONS.map(renderSection)}
       <DietSection
         profiles={trip?.dietProfiles ?? []}
         willCopyProfiles={willCopyProfiles}

@@ -1,3 +1,5 @@
+import { getCountry } from '../../data/countries';
+import { getInterfaceName } from '../../data/getInterfaceName';
 import {
   isDateOutsideTrip,
   isFlightOutsideTrip,
@@ -8,8 +10,7 @@ import { countNights } from '../../domain/trips/durations';
 import { formatRoute } from '../../domain/trips/flights';
 import { getDatePart, getTimePart } from '../../utils/calendarDates';
 import { formatDateRange, formatDateWithWeekday } from '../../utils/formatDates';
-
-const joinParts = (separator, parts) => parts.filter(Boolean).join(separator);
+import { joinParts } from '../../utils/formatText';
 
 function describeFlight(trip, flight, { t, language }) {
   const direction = t(`flights.directions.${flight.direction}`);
@@ -18,23 +19,26 @@ function describeFlight(trip, flight, { t, language }) {
     time: getTimePart(flight.departLocal),
   });
   return {
-    title: joinParts(' · ', [flight.flightNo, formatRoute(flight)]) || t('flights.untitled'),
-    subtitle: joinParts(t('common.separator'), [direction, departure]),
+    title: joinParts([flight.flightNo, formatRoute(flight)], ' · ') || t('flights.untitled'),
+    subtitle: joinParts([direction, departure], t('common.separator')),
     warning: isFlightOutsideTrip(trip, flight) && t('rows.outsideTrip'),
   };
 }
 
 function describeStay(trip, stay, { t, language }) {
+  const nights = t('cards.nightsFrom', {
+    count: countNights(stay),
+    date: formatDateWithWeekday(stay.checkIn, language),
+  });
+  const countryName = stay.countryCode && getInterfaceName(getCountry(stay.countryCode), language);
+  const warnings = [
+    isStayOutsideTrip(trip, stay) && t('rows.outsideTrip'),
+    overlapsAnotherStay(trip, stay) && t('rows.overlapping'),
+  ];
   return {
     title: stay.name ?? stay.localName ?? t('cards.untitled'),
-    subtitle: t('cards.nightsFrom', {
-      count: countNights(stay),
-      date: formatDateWithWeekday(stay.checkIn, language),
-    }),
-    warning: joinParts(t('common.separator'), [
-      isStayOutsideTrip(trip, stay) && t('rows.outsideTrip'),
-      overlapsAnotherStay(trip, stay) && t('rows.overlapping'),
-    ]),
+    subtitle: joinParts([nights, countryName], t('common.separator')),
+    warning: joinParts(warnings, t('common.separator')),
   };
 }
 
@@ -42,7 +46,7 @@ function describePlace(trip, place, { t, language }) {
   const date = place.date ? formatDateWithWeekday(place.date, language) : t('places.undated');
   return {
     title: place.name ?? place.localName,
-    subtitle: joinParts(' ', [date, place.time]),
+    subtitle: joinParts([date, place.time], ' '),
     warning: place.date && isDateOutsideTrip(trip, place.date) && t('rows.outsideTrip'),
   };
 }

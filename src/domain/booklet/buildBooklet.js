@@ -5,6 +5,7 @@
 //          place              `row` is the place
 //          missingStay        `checkOut` is the date on which the gap ends
 //          emptyDay
+//        An entry with a `row` also names that row's `collection`.
 import { listDates } from '../../utils/calendarDates';
 import { groupItems } from '../../utils/groupItems';
 import { sortBy } from '../../utils/sortBy';

@@ -1,4 +1,5 @@
 import { departsFromAbroad } from '../cards/buildDestinationCards';
+import { getAirportCountryCode } from '../trips/flights';
 
 /** Returns the ref of the card to show for the booklet entry, or null when it has none. */
 export function getEntryCardRef({ type, row }) {
@@ -6,5 +7,8 @@ export function getEntryCardRef({ type, row }) {
   if (type === 'place' && row.isDestinationCard) return { kind: 'placeDestination', rowId: row.id };
   if (type === 'flight' && departsFromAbroad(row))
     return { kind: 'airportDestination', rowId: row.id };
-  return row.direction === 'outbound' ? { kind: 'immigration' } : null;
+  if (row.direction !== 'outbound') return null;
+
+  const countryCode = getAirportCountryCode(row.toIata);
+  return countryCode === 'JP' ? null : { kind: 'immigration', countryCode };
 }

@@ -9,8 +9,17 @@ const CHECK_OUT_TIME = '00:00';
 const CHECK_IN_TIME = '15:00';
 const UNTIMED_PLACE_TIME = '24:00';
 
+const COLLECTION_BY_ENTRY_TYPE = {
+  flight: 'flights',
+  arrival: 'flights',
+  checkIn: 'stays',
+  checkOut: 'stays',
+  place: 'places',
+};
+
 function createEntry(type, row, properties) {
-  return { id: `${type}:${row.id}`, type, row, time: null, ...properties };
+  const collection = COLLECTION_BY_ENTRY_TYPE[type];
+  return { id: `${type}:${row.id}`, type, collection, row, time: null, ...properties };
 }
 
 function createFlightEntries({ flight, startsAt, endsAt }) {
