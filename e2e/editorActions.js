@@ -20,9 +20,13 @@ export async function pickAirport(app, labelKey, query, code) {
   await app.pressButton(new RegExp(`^${code} `));
 }
 
-/** Fills a new trip's required fields: France, 3 to 9 May 2027. */
-export async function fillTripToFrance(app) {
-  await pickOption(app, 'tripEditor.destination', /フランス|France/);
+/** Fills a new trip's required fields: `countryName`, 3 to 9 May 2027. */
+export async function fillTrip(app, countryName) {
+  await pickOption(app, 'tripEditor.destination', countryName);
   await app.pickDateTime(app.t('tripEditor.startDate'), '2027-05-03');
   await app.pickDateTime(app.t('tripEditor.endDate'), '2027-05-09');
+}
+
+export function fillTripToFrance(app) {
+  return fillTrip(app, /フランス|France/);
 }

@@ -1,12 +1,8 @@
 import { expect } from '@playwright/test';
 
 import { fillTripToFrance, pickAirport, pickOption, pressExactButton } from './editorActions';
+import { expectCardTexts, saveEditor } from './journeys/planningActions';
 import { test } from './previewTest';
-
-async function saveRow(app, page) {
-  await pressExactButton(app, 'common.save');
-  await page.getByRole('heading', { name: '旅の編集' }).waitFor();
-}
 
 async function addFlights(app, page) {
   await app.pressButton('フライトを追加');
@@ -14,12 +10,12 @@ async function addFlights(app, page) {
   await pickAirport(app, 'flights.from', 'はねだ', 'HND');
   await pickAirport(app, 'flights.to', 'パリ', 'CDG');
   await app.pickDateTime('出発時刻', '09:35');
-  await saveRow(app, page);
+  await saveEditor(page);
 
   await app.pressButton('フライトを追加');
   await app.enterText('便名', 'NH216');
   await app.pickDateTime('出発時刻', '19:20');
-  await saveRow(app, page);
+  await saveEditor(page);
 }
 
 async function addStay(app, page) {
@@ -30,7 +26,7 @@ async function addStay(app, page) {
   await app.enterText('予約番号', 'ＡＢー１２３');
   await page.getByRole('combobox', { name: '予約方法' }).selectOption('予約サイト');
   await pickOption(app, 'channels.bookingSite.noteLabel', 'アゴダ');
-  await saveRow(app, page);
+  await saveEditor(page);
 }
 
 async function addPlace(app, page) {
@@ -38,8 +34,8 @@ async function addPlace(app, page) {
   await app.enterText('行き先の名前', 'オルセー美術館');
   await app.enterText('現地語の名前', 'Musée d’Orsay');
   await app.enterText('住所', '1 rue de la Légion d’Honneur');
-  await app.pressByRole('switch', '行き先カードを作る');
-  await saveRow(app, page);
+  await app.pressByRole('switch', app.t('places.makeCard'));
+  await saveEditor(page);
 }
 
 const EXPECTED_TEXTS_BY_CARD_KIND = {
@@ -63,14 +59,13 @@ test('a trip entered in the forms gives every card after a reload', async ({ app
   await app.openPreview();
   await pressExactButton(app, 'home.cards');
 
-  // The screens under Show Mode stay in the page, hidden only from assistive technology.
-  const topScreenElements = page.locator(':not([aria-hidden="true"] *)');
   for (const [kind, expectedTexts] of Object.entries(EXPECTED_TEXTS_BY_CARD_KIND)) {
-    await app.pressButton(new RegExp(`^${app.t(`cards.kinds.${kind}`)} `));
-    for (const text of expectedTexts) {
-      await expect(page.getByText(text, { exact: true }).and(topScreenElements)).toBeVisible();
-    }
-    await pressExactButton(app, 'common.close');
+    await expectCardTexts(
+      app,
+      page,
+      new RegExp(`^${app.t(`cards.kinds.${kind}`)} `),
+      expectedTexts,
+    );
   }
 });
 

@@ -1,3 +1,4 @@
+import { fillTripToFrance, pressExactButton } from '../editorActions';
 import { test } from './captureTest';
 
 const PARIS = { sample: 'paris', timeZone: 'Europe/Paris' };
@@ -19,6 +20,16 @@ for (const [name, parameters] of Object.entries(HOME_STATES)) {
     await captureScreen(name);
   });
 }
+
+test('trip with no rows', async ({ app, captureScreen }) => {
+  await app.openPreview();
+  await pressExactButton(app, 'home.createTrip');
+  await fillTripToFrance(app);
+  await pressExactButton(app, 'common.save');
+  await captureScreen('home-no-rows');
+  await app.pressButton(/^\d+%/);
+  await captureScreen('checklist-no-rows');
+});
 
 for (const sample of ['paris', 'bangkok', 'longText']) {
   test(`checklist of ${sample}`, async ({ app, captureScreen }) => {
