@@ -80,15 +80,23 @@ for (const [orientation, viewport] of Object.entries(VIEWPORTS)) {
       await expect(scrollCue).toHaveText(/\+3$/);
     });
 
-    test('shows the scroll cue until the end of the card', async ({ app, page }) => {
+    test('shows the scroll cue until the end of the card', async ({ page }) => {
       const scrollCue = page.getByRole('button', { name: getScrollHint('fr') });
       await expect(scrollCue).toBeInViewport({ ratio: 1 });
 
       await page
-        .getByRole('button', { name: app.t('showMode.reactionHelp') })
-        .scrollIntoViewIfNeeded();
+        .getByTestId('card')
+        .getByRole('radio')
+        .last()
+        .evaluate((element) => element.scrollIntoView());
 
       await expect(scrollCue).toBeHidden();
+    });
+
+    test('offers the card for a reaction without scrolling', async ({ app, page }) => {
+      await expect(
+        page.getByRole('button', { name: app.t('showMode.reactionHelp') }),
+      ).toBeInViewport({ ratio: 1 });
     });
   });
 }

@@ -41,7 +41,7 @@ test("the mother reads the cook's warning in Japanese", async ({ app, page }) =>
 test("the allergy card leads to Thailand's ambulance number", async ({ app, page }) => {
   await app.pressButton('Haru');
 
-  await app.pressButton('症状が出たときのカード');
+  await app.pressButton('症状が出たら');
 
   await expect(page.getByText('1669')).toBeInViewport();
 });

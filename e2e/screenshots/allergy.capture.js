@@ -27,7 +27,6 @@ test("cook's reply", async ({ app, captureScreen, page }) => {
   await openCards(app, 'bangkok');
   await openFirstAllergyCard(app, page);
   await page.getByTestId('card').getByRole('radio').nth(1).click();
-  await scrollToText(page, app.t('showMode.reactionHelp'));
   await captureScreen('show-allergy-reply');
 });
 

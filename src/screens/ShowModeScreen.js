@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AllergyReplies } from '../components/cards/AllergyReplies';
 import { CardView } from '../components/cards/CardView';
-import { ReactionHelpLink } from '../components/cards/ReactionHelpLink';
+import { ReactionHelpControl } from '../components/cards/ReactionHelpControl';
 import { ShowModeControl } from '../components/cards/ShowModeControl';
 import { ShowModeFrame } from '../components/cards/ShowModeFrame';
 import { ShowModeNavigation } from '../components/cards/ShowModeNavigation';
@@ -59,6 +59,7 @@ export function ShowModeScreen({ navigation, route }) {
             isOn={isTurned}
             onPress={() => setIsTurned(!isTurned)}
           />
+          {card.isSevere && <ReactionHelpControl allergyCard={card} isIconOnly={isLandscape} />}
         </>
       }
     >
@@ -68,7 +69,6 @@ export function ShowModeScreen({ navigation, route }) {
       ) : (
         <CardView key={card.languageCode} {...viewProps} isCentered={card.type === 'destination'}>
           {card.type === 'allergy' && <AllergyReplies languageCode={card.languageCode} />}
-          {card.type === 'allergy' && card.isSevere && <ReactionHelpLink allergyCard={card} />}
         </CardView>
       )}
     </ShowModeFrame>

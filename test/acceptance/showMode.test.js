@@ -106,7 +106,7 @@ describe('a link to another card', () => {
   it('opens it once on a double tap', async () => {
     const dietProfiles = [buildDietProfile({ items: ['egg'], severity: 'severe' })];
     await openCard(/^Allergy/, buildTrip({ dietProfiles }));
-    const link = screen.getByRole('button', { name: /reaction/ });
+    const link = screen.getByRole('button', { name: 'Reaction help' });
 
     await act(async () => {
       fireEvent.press(link);
@@ -115,7 +115,7 @@ describe('a link to another card', () => {
     await waitForTransition();
     await pressButton('Close');
 
-    expect(screen.getByRole('button', { name: /reaction/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Reaction help' })).toBeOnTheScreen();
   });
 });
 

@@ -1,28 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useShowCard } from '../../hooks/useShowCard';
-import { spacing } from '../../styles/tokens';
-import { Button } from '../common/Button';
+import { ShowModeControl } from './ShowModeControl';
 
 /** Opens the card that asks for an ambulance for the person of a severe `allergyCard`. */
-export function ReactionHelpLink({ allergyCard }) {
+export function ReactionHelpControl({ allergyCard, isIconOnly }) {
   const { t } = useTranslation();
   const showCard = useShowCard();
   const { ref, countryCode, languageCode } = allergyCard;
   const cardRef = { kind: 'help', topic: 'allergicReaction', countryCode, rowId: ref.rowId };
 
   return (
-    <Button
-      variant="card"
+    <ShowModeControl
       icon="medkit"
       label={t('showMode.reactionHelp')}
-      style={styles.link}
+      isIconOnly={isIconOnly}
       onPress={() => showCard(cardRef, languageCode)}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  link: { marginVertical: spacing.md },
-});
