@@ -20,8 +20,10 @@ export function TripOverviewScreen({ navigation }) {
     onPress: () => navigation.navigate('Shelf'),
   };
 
+  // The key scrolls Home back to the top when another trip becomes active.
   return (
     <Screen
+      key={trip?.id}
       header={
         <ScreenHeader isTab title={t('common.appName')}>
           <EmergencyButton />

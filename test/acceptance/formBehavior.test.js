@@ -4,7 +4,7 @@ import { TextInput } from 'react-native';
 import { buildTrip } from '../../dev/fixtures/factories';
 import { FieldFrame } from '../../src/components/forms/FieldFrame';
 import { openTripEditor } from '../editorActions';
-import { enterText, pickDateTime, pressButton } from '../userActions';
+import { enterText, pickDateTime, pressButton, waitForTransition } from '../userActions';
 
 // Every field renders a FieldFrame, so its calls show which fields rendered.
 jest.mock('../../src/components/forms/FieldFrame', () => ({
@@ -112,6 +112,7 @@ describe('in Place Editor', () => {
         fireEvent.press(saveButton);
       });
       await screen.findByRole('heading', { name: 'Edit trip' });
+      await waitForTransition();
 
       expect(await readPlaceNames()).toEqual(['Louvre']);
     });

@@ -52,10 +52,3 @@ export function describeDoneItems(items, trip, i18n) {
     subtitle: nameList,
   };
 }
-
-/** Returns one line that names the first of `openItems`, or null when there is none. */
-export function summarizeOpenItems(openItems, i18n) {
-  if (openItems.length === 0) return null;
-  const summary = capitalizeText(getItemName(openItems[0], i18n));
-  return openItems.length > 1 ? i18n.t('checklist.andMore', { summary }) : summary;
-}

@@ -40,10 +40,10 @@ function SampleCard({ icon, title, languageCode, caption, fontSize = 22, style }
   );
 }
 
-/** The illustration of three fanned cards, scaled down on a small screen. */
+/** The illustration of three fanned cards, scaled down for a small screen or large text. */
 export function CardFan() {
-  const { width, height } = useWindowDimensions();
-  const heightScale = Math.max((height - RESERVED_HEIGHT) / FAN_HEIGHT, MIN_SCALE);
+  const { width, height, fontScale } = useWindowDimensions();
+  const heightScale = Math.max((height - RESERVED_HEIGHT * fontScale) / FAN_HEIGHT, MIN_SCALE);
   const scale = Math.min(1, width / FAN_WIDTH, heightScale);
 
   return (

@@ -17,10 +17,12 @@ export function FeaturedCard({ card, label, onPress }) {
 
   return (
     <Touchable style={styles.card} onPress={onPress}>
-      <IconTile
-        icon={CARD_ICONS[card.ref.kind]}
-        color={card.isSevere ? cardColors.severe : cardColors.label}
-      />
+      {!isNarrow && (
+        <IconTile
+          icon={CARD_ICONS[card.ref.kind]}
+          color={card.isSevere ? cardColors.severe : cardColors.label}
+        />
+      )}
       <View style={styles.text}>
         <View style={styles.labels}>
           <AppText

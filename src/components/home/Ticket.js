@@ -8,7 +8,7 @@ import { getTripTitle } from '../../domain/trips/getTripTitle';
 import { getTripProgress } from '../../domain/trips/itineraryTime';
 import { colors, getOutline, radii, spacing } from '../../styles/tokens';
 import { ChecklistSummary } from '../checklist/ChecklistSummary';
-import { summarizeOpenItems } from '../checklist/describeChecklistItem';
+import { describeOpenItem } from '../checklist/describeChecklistItem';
 import { AppText } from '../common/AppText';
 import { Tag } from '../common/Tag';
 import { Glow } from './Glow';
@@ -27,6 +27,7 @@ export const Ticket = memo(function Ticket({ trip, today, checklist }) {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const progress = getTripProgress(trip, today);
+  const [nextItem] = checklist.openItems;
   // A finished trip has nothing left to prepare, so its stub names no open item.
   const finishedStubProps = progress.phase === 'after' && {
     title: t('checklist.title'),
@@ -51,7 +52,7 @@ export const Ticket = memo(function Ticket({ trip, today, checklist }) {
       <TicketPerforation />
       <ChecklistSummary
         checklist={checklist}
-        openHint={summarizeOpenItems(checklist.openItems, i18n)}
+        openHint={nextItem && describeOpenItem(nextItem, trip, i18n).title}
         numberOfLines={2}
         style={styles.stub}
         onPress={() => navigation.navigate('Checklist')}
