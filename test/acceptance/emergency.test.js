@@ -166,7 +166,7 @@ describe('help cards', () => {
     await pressButton('Cards');
     await pressButton(/^Allerg/);
 
-    await pressButton('Card for a reaction');
+    await pressButton('Reaction help');
 
     expect(await screen.findByText('999')).toBeOnTheScreen();
   });

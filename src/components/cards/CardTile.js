@@ -71,6 +71,12 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  kind: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: spacing.sm },
+  kind: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: spacing.sm,
+    maxWidth: '100%',
+  },
   kindText: { flexShrink: 1 },
 });

@@ -18,10 +18,12 @@ const SECONDARY_FONT_SIZE = 22;
 const MAX_ADDRESS_FONT_SIZE = 38;
 const MAX_ADDRESS_TO_NAME_RATIO = 0.82;
 // The fractions of the card's height that text of variable size may fill.
-const HEIGHT_FRACTIONS = { phrase: 0.5, destination: 0.38, help: 0.3, question: 0.2, address: 0.2 };
+const HEIGHT_FRACTIONS = { phrase: 0.5, destination: 0.38, question: 0.2, address: 0.2 };
+const DEFAULT_HEIGHT_FRACTION = 0.3;
 
 function chooseHeroSizes({ lines }, card, { width, height }) {
-  const heightFraction = HEIGHT_FRACTIONS[card.replies?.length > 0 ? 'question' : card.type];
+  const heightFraction =
+    HEIGHT_FRACTIONS[card.replies?.length > 0 ? 'question' : card.type] ?? DEFAULT_HEIGHT_FRACTION;
   const primary = chooseFontSize(lines[0], { width, height: height * heightFraction });
   const addressLine = lines.find((line) => line.role === 'secondary');
   if (!addressLine) return { primary };

@@ -1,5 +1,6 @@
 import { buildStay, buildTrip } from '../../../dev/fixtures/factories';
 import { buildStayDestinationCard } from '../../domain/cards/buildDestinationCards';
+import { createBlock, createLiteralLine } from '../../domain/cards/cardModel';
 import { chooseBlockSizes } from './blockSizes';
 
 const PORTRAIT_AREA = { width: 350, height: 720 };
@@ -20,4 +21,10 @@ it('keeps a short address smaller than a long name', () => {
   const sizes = chooseDestinationSizes({ name: 'Grand Hôtel '.repeat(20), address: 'Paris' });
 
   expect(sizes.secondary).toBeLessThan(sizes.primary);
+});
+
+it.each(['help', 'passport'])('draws the number on a %s card large', (type) => {
+  const block = createBlock('hero', [createLiteralLine('primary', '1669', 'en')]);
+
+  expect(chooseBlockSizes(block, { type }, PORTRAIT_AREA).primary).toBe(92);
 });
