@@ -101,9 +101,10 @@ it('hides a sheet when another screen opens over its own', async () => {
   await pressButton('Cards');
   const cardButton = screen.getByRole('button', { name: /Immigration/ });
   await pressButton(/^Language: /);
+  const sheetOption = screen.getByRole('radio', { name: 'Korean' });
 
   await fireEventAsync.press(cardButton);
   await waitForTransition();
 
-  expect(screen.queryAllByRole('radio')).toHaveLength(0);
+  expect(sheetOption).not.toBeOnTheScreen();
 });
