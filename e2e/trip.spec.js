@@ -73,6 +73,7 @@ test('a dragged place keeps its position after a reload', async ({ app, page }) 
   const placeRows = page.getByRole('button', { name: /^(オルセー美術館|リヨン駅|マレ地区を散歩)/ });
   await app.openPreview({ sample: 'paris' });
   await pressExactButton(app, 'home.editTrip');
+  await expect(placeRows).toHaveCount(3);
   await page.getByRole('button', { name: 'この旅を削除' }).hover();
   const firstRow = await placeRows.first().boundingBox();
   const lastRow = await placeRows.last().boundingBox();

@@ -31,7 +31,7 @@ export function TicketCountries({ trip }) {
 }
 
 const styles = StyleSheet.create({
-  countries: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
+  countries: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
   laterFlag: {
     marginLeft: -spacing.sm,
     borderWidth: 2,
