@@ -47,13 +47,25 @@ function createAllergenBlock(context) {
   return createBlock('field', lines, createLines('severeAllergens', languageCode));
 }
 
+function createAmbulanceBlocks(context) {
+  const { countryCode, otherCountryCode, languageCode } = context;
+  if (!otherCountryCode) return createNumberBlocks('ambulance', context);
+
+  const lines = [otherCountryCode, countryCode]
+    .map(getCountry)
+    .map(({ nameEn, emergency }) =>
+      createLiteralLine('primary', `${nameEn}: ${emergency.ambulance}`, 'en'),
+    );
+  return [createBlock('field', lines, createLines('ambulance', languageCode))];
+}
+
 function createReactionBlocks(context) {
   const { profile, languageCode } = context;
   const reactionKey = profile?.personType === 'self' ? 'selfReaction' : 'otherReaction';
   return [
     createBlock('alert', createLines(reactionKey, languageCode)),
     createBlock('statement', createLines('callAmbulance', languageCode)),
-    ...createNumberBlocks('ambulance', context),
+    ...createAmbulanceBlocks(context),
     ...(profile && hasSevereRestriction(profile) ? [createAllergenBlock(context)] : []),
   ];
 }
@@ -75,12 +87,15 @@ const BLOCK_BUILDERS = {
   passportStolen: (context) => createPassportBlocks('passportStolen', 'theftReport', context),
 };
 
-/** `ref` is `{ kind: 'help', topic, countryCode }`, with a diet profile's `rowId` for `allergicReaction`. */
+/**
+ * `ref` is `{ kind: 'help', topic, countryCode }`. For `allergicReaction` it also has a diet
+ * profile's `rowId` and, on a day when the trip crosses a border, `otherCountryCode`.
+ */
 export function buildHelpCard(trip, ref, requestedLanguageCode) {
-  const { topic, countryCode, rowId } = ref;
+  const { topic, countryCode, otherCountryCode, rowId } = ref;
   const languageCode = requestedLanguageCode ?? getDefaultLanguageCode(countryCode);
   const profile = trip?.dietProfiles.find(({ id }) => id === rowId);
-  const blocks = BLOCK_BUILDERS[topic]({ profile, countryCode, languageCode });
+  const blocks = BLOCK_BUILDERS[topic]({ profile, countryCode, otherCountryCode, languageCode });
 
   return createCard({
     ref,
