@@ -16,8 +16,9 @@ export function usePickedItems() {
       const overrides = { ...getValues('severityOverrides'), [itemId]: itemSeverity };
       if (itemSeverity === getValues('severity')) delete overrides[itemId];
       setValue('severityOverrides', overrides, { shouldDirty: true });
+      clearErrors('severity');
     },
-    [getValues, setValue],
+    [clearErrors, getValues, setValue],
   );
 
   const toggleItem = useCallback(
@@ -33,7 +34,7 @@ export function usePickedItems() {
     [clearErrors, getValues, setItemSeverity, setValue],
   );
 
-  /** Returns null for an item that is not picked. */
+  /** Returns null for an item that is not picked or has no severity yet. */
   function getSeverity(itemId) {
     return itemIds.includes(itemId)
       ? getItemSeverity({ severity, severityOverrides }, itemId)

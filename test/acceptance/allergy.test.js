@@ -61,6 +61,17 @@ describe('Cards', () => {
   });
 });
 
+it("gives both countries' ambulance numbers on the reaction card of a travel day", async () => {
+  const stay = buildStay({ checkIn: '2027-04-01', checkOut: '2027-04-03', countryCode: 'HK' });
+  const tripValues = { destinationCode: 'CN', startDate: '2027-03-28', stays: [stay] };
+  await openCards([{ items: ['egg'], severity: 'severe' }], tripValues);
+  await showAllergyCard();
+
+  await pressButton('Reaction help');
+
+  expect(await screen.findByTestId('card')).toHaveTextContent(/China: 120Hong Kong: 999/);
+});
+
 describe('Allergy Editor', () => {
   it('saves a different severity for one item', async () => {
     const readProfiles = await openCards([{ items: ['egg', 'pork'], severity: 'severe' }]);
@@ -80,6 +91,7 @@ describe('Allergy Editor', () => {
 
     await selectRadio('Child');
     await pressByRole('checkbox', 'Eggs');
+    await selectRadio('Eggs: Avoid');
 
     expect(await screen.findByText('私の子どもは次のものを食べられません。')).toBeOnTheScreen();
   });
@@ -89,6 +101,7 @@ describe('Allergy Editor', () => {
     await pressButton('Make a card');
 
     await enterText('Not on the list', '蕎麦、durian');
+    await selectRadio('Avoid');
     await pressButton('Pick Buckwheat');
     await pressButton('Save');
 
@@ -112,6 +125,27 @@ describe('Allergy Editor', () => {
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/Pick a food/);
     expect(await readProfiles()).toEqual([]);
+  });
+
+  it('does not save a food whose severity was not chosen', async () => {
+    const readProfiles = await openCards();
+    await pressButton('Make a card');
+
+    await pressByRole('checkbox', 'Eggs');
+    await pressButton('Save');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/Choose Avoid or Life-threatening/);
+    expect(await readProfiles()).toEqual([]);
+  });
+
+  it('saves a diet of choice without a severity', async () => {
+    const readProfiles = await openCards();
+    await pressButton('Make a card');
+
+    await pickFromSheet('halal', /^Halal/);
+    await pressButton('Save');
+
+    expect(await readProfiles()).toMatchObject([{ items: ['halal'], severity: 'avoid' }]);
   });
 
   it('empties a profile saved with "No restrictions"', async () => {

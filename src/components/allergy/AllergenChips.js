@@ -8,15 +8,15 @@ import { spacing } from '../../styles/tokens';
 import { Chip } from '../common/Chip';
 import { SEVERITY_STYLES } from './severityStyles';
 
-const AllergenChip = memo(function AllergenChipView({ itemId, severity, onToggle }) {
+const AllergenChip = memo(function AllergenChipView({ itemId, isPicked, severity, onToggle }) {
   const { i18n } = useTranslation();
 
   return (
     <Chip
       role="checkbox"
       label={getFoodName(getFood(itemId), i18n.language)}
-      icon={severity ? 'checkmark' : 'add'}
-      isSelected={severity !== null}
+      icon={isPicked ? 'checkmark' : 'add'}
+      isSelected={isPicked}
       selectedColor={SEVERITY_STYLES[severity]?.selectedColor}
       style={styles.chip}
       onPress={() => onToggle(itemId)}
@@ -32,6 +32,7 @@ export function AllergenChips({ label, itemIds, selection }) {
         <AllergenChip
           key={itemId}
           itemId={itemId}
+          isPicked={selection.itemIds.includes(itemId)}
           severity={selection.getSeverity(itemId)}
           onToggle={selection.toggleItem}
         />

@@ -6,7 +6,7 @@ import * as v from 'valibot';
 
 import { buildAllergyCard } from '../../domain/cards/buildAllergyCard';
 import { listGlossBlocks } from '../../domain/cards/listGlossBlocks';
-import { dietProfileSchema } from '../../domain/schemas/dietProfileSchema';
+import { dietProfileFormSchema } from '../../domain/schemas/dietProfileFormSchema';
 import { useCurrentCountryCode } from '../../hooks/useCurrentCountryCode';
 import { useActiveTrip } from '../../hooks/useStores';
 import { cardColors, radii, spacing } from '../../styles/tokens';
@@ -18,7 +18,7 @@ const GlossCard = memo(function GlossCardView({ formValues }) {
   const { t } = useTranslation();
   const trip = useActiveTrip();
   const countryCode = useCurrentCountryCode();
-  const { success, output: profile } = v.safeParse(dietProfileSchema, formValues);
+  const { success, output: profile } = v.safeParse(dietProfileFormSchema, formValues);
   const card = success && buildAllergyCard(trip, profile, null, countryCode);
   if (!card) return null;
 

@@ -62,7 +62,11 @@ export function FreeTextField() {
         name="freeText"
         label={t('allergy.freeText')}
         placeholder={t('allergy.freeTextPlaceholder')}
-        hint={t('allergy.freeTextHint', { severity: t(`allergy.severities.${severity}`) })}
+        hint={
+          severity
+            ? t('allergy.freeTextHint', { severity: t(`allergy.severities.${severity}`) })
+            : t('allergy.freeTextUntranslatedHint')
+        }
         multiline
         getWarning={(text) => hasJapaneseScript(text) && t('allergy.freeTextWarning')}
         onChangeText={clearItemsError}

@@ -13,7 +13,7 @@ export function SeverityField() {
     <ChipField
       name="severity"
       label={t('allergy.severity')}
-      hint={t(`allergy.severityHints.${selectedSeverity}`)}
+      hint={t(`allergy.severityHints.${selectedSeverity ?? 'unselected'}`)}
       options={SEVERITIES.map((severity) => ({
         value: severity,
         label: t(`allergy.severities.${severity}`),

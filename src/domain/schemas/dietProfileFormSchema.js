@@ -1,21 +1,34 @@
 import * as v from 'valibot';
 
 import { listPersonTypes } from '../allergy/listPersonTypes';
-import { hasRestriction } from '../allergy/severity';
+import { hasRestriction, selectRestrictions } from '../allergy/severity';
 import { dietProfileSchema, EMPTY_DIET_PROFILE } from './dietProfileSchema';
 
 function convertToProfile({ hasNoRestrictions, ...profile }) {
   const { personType, personName } = profile;
-  return hasNoRestrictions ? { ...EMPTY_DIET_PROFILE, personType, personName } : profile;
+  if (hasNoRestrictions) return { ...EMPTY_DIET_PROFILE, personType, personName };
+  return { ...profile, severity: profile.severity ?? EMPTY_DIET_PROFILE.severity };
 }
 
-/** Turns the editor's values into a profile. An empty form is not taken as "no restrictions". */
+function hasEverySeverity(values) {
+  return values.hasNoRestrictions || !hasRestriction(selectRestrictions(values, null));
+}
+
+/**
+ * Turns the editor's values into a profile. An empty form is not taken as "no restrictions", and
+ * `severity` has no default, because a card with `avoid` does not mention an allergy.
+ */
 export const dietProfileFormSchema = v.pipe(
-  v.object({ ...dietProfileSchema.entries, hasNoRestrictions: v.boolean() }),
+  v.object({
+    ...dietProfileSchema.entries,
+    severity: v.nullable(dietProfileSchema.entries.severity),
+    hasNoRestrictions: v.boolean(),
+  }),
   v.forward(
     v.check((values) => values.hasNoRestrictions || hasRestriction(values), 'restrictionRequired'),
     ['items'],
   ),
+  v.forward(v.check(hasEverySeverity, 'severityRequired'), ['severity']),
   v.transform(convertToProfile),
 );
 
@@ -33,6 +46,7 @@ export function prefillDietProfile(trip, initialValues) {
   return {
     ...convertToFormValues(EMPTY_DIET_PROFILE),
     personType: listPersonTypes(trip.dietProfiles)[0],
+    severity: null,
     hasNoRestrictions: false,
     ...initialValues,
   };
