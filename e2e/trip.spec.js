@@ -4,6 +4,8 @@ import { fillTripToFrance, pickAirport, pickOption, pressExactButton } from './e
 import { expectCardTexts, saveEditor } from './journeys/planningActions';
 import { test } from './previewTest';
 
+const GRID_LAYOUT_DELAY_MS = 1500;
+
 async function addFlights(app, page) {
   await app.pressButton('フライトを追加');
   await app.enterText('便名', 'ｎｈ　２１５');
@@ -74,6 +76,8 @@ test('a dragged place keeps its position after a reload', async ({ app, page }) 
   await app.openPreview({ sample: 'paris' });
   await pressExactButton(app, 'home.editTrip');
   await expect(placeRows).toHaveCount(3);
+  // The grid ignores a drag until it has measured its rows, and exposes no sign of that.
+  await page.waitForTimeout(GRID_LAYOUT_DELAY_MS);
   await page.getByRole('button', { name: 'この旅を削除' }).hover();
   const firstRow = await placeRows.first().boundingBox();
   const lastRow = await placeRows.last().boundingBox();
