@@ -31,6 +31,8 @@ export function ShowModeScreen({ navigation, route }) {
 
   if (!card) return null;
 
+  // A severe card has a fourth control, and only one label fits beside three icons.
+  const isIconOnly = areControlsIconOnly || card.isSevere;
   const viewProps = { card, isGlossVisible, isTurned };
   return (
     <ShowModeFrame
@@ -44,18 +46,18 @@ export function ShowModeScreen({ navigation, route }) {
       }
       displayControls={
         <>
-          <ReadAloudControl card={card} isIconOnly={areControlsIconOnly} />
+          <ReadAloudControl card={card} isIconOnly={isIconOnly} />
           <ShowModeControl
             icon="language"
             label={t('showMode.gloss')}
-            isIconOnly={areControlsIconOnly}
+            isIconOnly={isIconOnly}
             isOn={isGlossVisible}
             onPress={() => setIsGlossVisible(!isGlossVisible)}
           />
           <ShowModeControl
             icon="sync"
             label={t('showMode.turn')}
-            isIconOnly={areControlsIconOnly}
+            isIconOnly={isIconOnly}
             isOn={isTurned}
             onPress={() => setIsTurned(!isTurned)}
           />

@@ -39,12 +39,13 @@ function createCallBlocks(requestKey, serviceId, context) {
   ];
 }
 
-function createAllergenBlock(context) {
+function createAllergenBlocks(context) {
   const { profile, languageCode } = context;
   const { items, freeText } = selectRestrictions(profile, 'severe');
-  const lines = items.flatMap((itemId) => createFoodLines(getFood(itemId), [languageCode]));
-  if (freeText) lines.push(createProfileLine('primary', 'freeText', context));
-  return createBlock('field', lines, createLines('severeAllergens', languageCode));
+  const linesByFood = items.map((itemId) => createFoodLines(getFood(itemId), [languageCode]));
+  if (freeText) linesByFood.push([createProfileLine('primary', 'freeText', context)]);
+  const label = createLines('severeAllergens', languageCode);
+  return linesByFood.map((lines, index) => createBlock('field', lines, index === 0 ? label : []));
 }
 
 function createAmbulanceBlocks(context) {
@@ -66,7 +67,7 @@ function createReactionBlocks(context) {
     createBlock('alert', createLines(reactionKey, languageCode)),
     createBlock('statement', createLines('callAmbulance', languageCode)),
     ...createAmbulanceBlocks(context),
-    ...(profile && hasSevereRestriction(profile) ? [createAllergenBlock(context)] : []),
+    ...(profile && hasSevereRestriction(profile) ? createAllergenBlocks(context) : []),
   ];
 }
 
