@@ -92,6 +92,15 @@ describe('Duplicate as new', () => {
     expect(screen.getByText('First day abroad is required')).toBeOnTheScreen();
   });
 
+  it('tells the user when the write fails', async () => {
+    await pickDateTime('First day abroad', '2027-10-01');
+    connection.failStatementAt(2);
+
+    await pressButton('Duplicate');
+
+    expect(await screen.findByText(/^Could not save/)).toBeOnTheScreen();
+  });
+
   it('activates a copy that starts on the picked date', async () => {
     await pickDateTime('First day abroad', '2027-10-01');
 
@@ -128,3 +137,15 @@ describe('Delete', () => {
     expect(await findActiveTrip(connection)).toEqual(activeTrip);
   });
 });
+
+it.each([[['Restore: Trip B']], [['Delete: Trip B', 'Delete']]])(
+  'tells the user when the write after %j fails',
+  async (buttonNames) => {
+    const connection = await openShelf();
+    connection.failStatementAt(2);
+
+    for (const buttonName of buttonNames) await pressButton(buttonName);
+
+    expect(await screen.findByText(/^Could not save/)).toBeOnTheScreen();
+  },
+);
