@@ -61,6 +61,9 @@ test('editor for a new person', async ({ app, captureScreen, page }) => {
   await captureScreen('allergy-editor-empty');
   await app.pressButton(app.t('common.save'));
   await captureScreen('allergy-editor-error');
+  await page.getByRole('checkbox').first().click();
+  await app.pressButton(app.t('common.save'));
+  await captureScreen('allergy-editor-severity-error');
   await app.pressButton(app.t('allergy.browseItems'));
   await captureScreen('allergy-sheet');
   await app.enterText(app.t('allergy.search'), 'なっつ');
@@ -71,6 +74,19 @@ test('editor for a new person', async ({ app, captureScreen, page }) => {
   await app.enterText(app.t('allergy.freeText'), '蕎麦、玉子、ドリアン');
   await scrollToText(page, app.t('allergy.freeText'));
   await captureScreen('allergy-editor-free-text');
+});
+
+test('reaction card on a travel day', async ({ app, captureScreen, page }) => {
+  await app.openPreview({ sample: 'shanghai', now: '2027-05-06T00:00Z' });
+  await app.pressButton(new RegExp(`^${app.t('home.cards')}$`));
+  await openOwnProfile(app);
+  await app.pressByRole('switch', app.t('allergy.noRestrictions'));
+  await app.pressByRole('radio', app.t('allergy.severities.severe'));
+  await page.getByRole('checkbox').first().click();
+  await app.pressButton(app.t('common.save'));
+  await openFirstAllergyCard(app, page);
+  await app.pressButton(app.t('showMode.reactionHelp'));
+  await captureScreen('show-help-reaction-travel-day');
 });
 
 test('diet question', async ({ app, captureScreen, page }) => {

@@ -138,6 +138,15 @@ describe('Allergy Editor', () => {
     expect(await readProfiles()).toEqual([]);
   });
 
+  it('has no preselected severity for a profile saved with "No restrictions"', async () => {
+    await openCards([{}]);
+    await pressButton('Me: No restrictions');
+
+    await pressByRole('switch', 'No restrictions');
+
+    expect(screen.getByRole('radio', { name: 'Avoid' })).not.toBeChecked();
+  });
+
   it('saves a diet of choice without a severity', async () => {
     const readProfiles = await openCards();
     await pressButton('Make a card');

@@ -37,6 +37,7 @@ export function convertToFormValues(profile) {
     ...profile,
     personName: profile.personName ?? '',
     freeText: profile.freeText ?? '',
+    severity: hasRestriction(profile) ? profile.severity : null,
     hasNoRestrictions: !hasRestriction(profile),
   };
 }
@@ -46,7 +47,6 @@ export function prefillDietProfile(trip, initialValues) {
   return {
     ...convertToFormValues(EMPTY_DIET_PROFILE),
     personType: listPersonTypes(trip.dietProfiles)[0],
-    severity: null,
     hasNoRestrictions: false,
     ...initialValues,
   };
