@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../context/ServicesContext';
-import { useGuardedAction } from './useGuardedAction';
+import { usePendingAction } from './usePendingAction';
 import { usePassportLockStore, usePassportStore } from './useStores';
 
 /**
@@ -12,29 +12,23 @@ import { usePassportLockStore, usePassportStore } from './useStores';
 export function usePassportImagePicker() {
   const { t } = useTranslation();
   const { imagePicker } = useServices();
-  const runAction = useGuardedAction();
+  const { pendingActionName, runNamedAction } = usePendingAction();
   const runSystemPrompt = usePassportLockStore((state) => state.runSystemPrompt);
   const saveImage = usePassportStore((state) => state.saveImage);
-  const [isPicking, setIsPicking] = useState(false);
   const [isCameraDenied, setIsCameraDenied] = useState(false);
 
   async function pickAndSaveImage(source) {
-    setIsPicking(true);
-    try {
-      const result = await runSystemPrompt(() => imagePicker.pickImage(source));
-      setIsCameraDenied(Boolean(result.isPermissionDenied));
-      if (result.imageBytes) await saveImage(result.imageBytes);
-    } finally {
-      setIsPicking(false);
-    }
+    const result = await runSystemPrompt(() => imagePicker.pickImage(source));
+    setIsCameraDenied(Boolean(result.isPermissionDenied));
+    if (result.imageBytes) await saveImage(result.imageBytes);
   }
 
   return {
-    isPicking,
+    isPicking: pendingActionName !== null,
     isCameraDenied,
     dismissCameraDenial: () => setIsCameraDenied(false),
     pickImage: (source) =>
-      runAction(() => pickAndSaveImage(source), {
+      runNamedAction(source, () => pickAndSaveImage(source), {
         failureMessage: t('errors.passportImageFailed'),
       }),
   };

@@ -1,7 +1,9 @@
+import { joinParts } from './formatText';
+
 /** Joins the non-empty `parts`; a repeated one, such as a city that is also a state, appears once. */
-const joinParts = (separator, parts) => [...new Set(parts.filter(Boolean))].join(separator);
-const joinWords = (...parts) => joinParts(' ', parts);
-const joinLines = (...parts) => joinParts(', ', parts);
+const joinDistinctParts = (separator, parts) => joinParts([...new Set(parts)], separator);
+const joinWords = (...parts) => joinDistinctParts(' ', parts);
+const joinLines = (...parts) => joinDistinctParts(', ', parts);
 
 function formatStreetFirst({ street, houseNumber, postcode, city }) {
   return joinLines(joinWords(street, houseNumber), joinWords(postcode, city));
@@ -25,7 +27,7 @@ function formatKorean({ street, houseNumber, district, city, state }) {
 
 function formatChinese({ street, houseNumber, district, city, state }, numberSuffix) {
   const number = /\d$/.test(houseNumber ?? '') ? `${houseNumber}${numberSuffix}` : houseNumber;
-  return joinParts('', [state, city, district, street, number]);
+  return joinDistinctParts('', [state, city, district, street, number]);
 }
 
 const FORMATTERS = {

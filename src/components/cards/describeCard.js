@@ -2,6 +2,7 @@ import { countNights, countTripDays } from '../../domain/trips/durations';
 import { findReturnFlight } from '../../domain/trips/flights';
 import { getDatePart, getTimePart } from '../../utils/calendarDates';
 import { formatMonthDay } from '../../utils/formatDates';
+import { joinParts } from '../../utils/formatText';
 import { describeDietProfile } from '../allergy/describeDietProfile';
 
 function listDetails({ ref, row, title }, trip, { t, language }) {
@@ -42,5 +43,5 @@ function listDetails({ ref, row, title }, trip, { t, language }) {
 
 /** Returns one line, in the language of `i18n`, that tells the traveller what `card` says. */
 export function describeCard(card, trip, i18n) {
-  return listDetails(card, trip, i18n).filter(Boolean).join(i18n.t('common.separator'));
+  return joinParts(listDetails(card, trip, i18n), i18n.t('common.separator'));
 }

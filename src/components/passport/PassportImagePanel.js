@@ -9,12 +9,12 @@ import { usePassport, usePassportStore } from '../../hooks/useStores';
 import { colors, radii, spacing } from '../../styles/tokens';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { ConfirmDialog } from '../common/ConfirmDialog';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { Notice } from '../common/Notice';
 import { Panel } from '../common/Panel';
 import { Touchable } from '../common/Touchable';
+import { DeleteDialog } from '../forms/DeleteDialog';
 import { CameraDeniedDialog } from './CameraDeniedDialog';
 import { PassportImage } from './PassportImage';
 
@@ -30,11 +30,6 @@ export function PassportImagePanel() {
   const deleteImage = usePassportStore((state) => state.deleteImage);
   const { pickImage, isPicking, isCameraDenied, dismissCameraDenial } = usePassportImagePicker();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-
-  function confirmDeletion() {
-    setIsConfirmingDeletion(false);
-    runAction(deleteImage, { failureMessage: t('errors.passportDeleteFailed') });
-  }
 
   return (
     <Panel style={styles.panel}>
@@ -85,13 +80,11 @@ export function PassportImagePanel() {
       <Notice isInline tone="neutral" message={t('passport.image.hint')} />
       {isCameraDenied && <CameraDeniedDialog onDismiss={dismissCameraDenial} />}
       {isConfirmingDeletion && (
-        <ConfirmDialog
-          isDestructive
-          icon="trash-outline"
+        <DeleteDialog
           title={t('passport.image.deleteTitle')}
-          message={t('common.irreversible')}
-          confirmLabel={t('common.confirmDelete')}
-          onConfirm={confirmDeletion}
+          onDelete={() =>
+            runAction(deleteImage, { failureMessage: t('errors.passportDeleteFailed') })
+          }
           onDismiss={() => setIsConfirmingDeletion(false)}
         />
       )}
