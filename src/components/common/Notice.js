@@ -8,7 +8,6 @@ import { Icon } from './Icon';
 const TONES = {
   neutral: { color: colors.supportingText, icon: 'information-circle-outline' },
   info: { color: colors.info, icon: 'information-circle' },
-  success: { color: colors.success, icon: 'checkmark-circle' },
   warning: { color: colors.warning, icon: 'warning' },
   danger: { color: colors.danger, icon: 'alert-circle' },
 };

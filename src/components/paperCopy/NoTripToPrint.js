@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useTripStore } from '../../hooks/useStores';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
+import { CreateTripButton } from '../home/CreateTripButton';
 
 export function NoTripToPrint() {
   const { t } = useTranslation();
@@ -16,11 +17,7 @@ export function NoTripToPrint() {
       title={t('paperCopy.empty.title')}
       message={t('paperCopy.empty.message')}
     >
-      <Button
-        icon="add"
-        label={t('home.createTrip')}
-        onPress={() => navigation.navigate('TripEditor', { isNew: true })}
-      />
+      <CreateTripButton />
       {hasShelvedTrips && (
         <Button
           variant="secondary"

@@ -2,6 +2,7 @@ import { getCountry } from '../../data/countries';
 import { getInterfaceName } from '../../data/getInterfaceName';
 import { getLanguage } from '../../data/languages';
 import { html } from '../../utils/html';
+import { joinParts } from '../../utils/formatText';
 import { describeDietProfile } from '../allergy/describeDietProfile';
 import { renderCardBlock } from './renderCardBlock';
 
@@ -23,7 +24,7 @@ function renderCardHeader({ type, ref, row, countryCode, languageCode }, i18n) {
   return html`
     <header class="card-header">
       <h3>${t(type === 'help' ? `helpCards.topics.${ref.topic}` : `cards.kinds.${ref.kind}`)}</h3>
-      <p>${details.filter(Boolean).join(t('common.separator'))}</p>
+      <p>${joinParts(details, t('common.separator'))}</p>
     </header>
   `;
 }

@@ -5,6 +5,7 @@ import { formatPhoneNumber } from '../../domain/emergency/formatPhoneNumber';
 import { listEmergencyContacts } from '../../domain/emergency/listEmergencyContacts';
 import { formatDateWithYear } from '../../utils/formatDates';
 import { html } from '../../utils/html';
+import { joinParts } from '../../utils/formatText';
 import { renderText } from './renderText';
 
 const isService = ({ group }) => group === 'service' || group === 'general';
@@ -33,7 +34,7 @@ function renderContact(contact, { t, language }) {
     <div class="contact">
       <div>
         <p>${getInterfaceName(contact, language)}</p>
-        <p class="contact-detail">${details.filter(Boolean).join(t('common.separator'))}</p>
+        <p class="contact-detail">${joinParts(details, t('common.separator'))}</p>
       </div>
       ${phone && renderPhone(contact, t)}
     </div>

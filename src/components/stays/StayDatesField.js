@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { isStayOutsideTrip, overlapsAnotherStay } from '../../domain/trips/dateWarnings';
 import { countNights } from '../../domain/trips/durations';
+import { joinParts } from '../../utils/formatText';
 import { DateRangeField } from '../forms/DateRangeField';
 import { describeOutsideTrip } from '../trips/describeRow';
 
@@ -16,7 +17,7 @@ export function StayDatesField({ trip, stayId, onChangeCheckIn }) {
     ];
     return {
       lengthText: t('common.nightCount', { count: countNights(stay) }),
-      warningMessage: warnings.filter(Boolean).join('\n'),
+      warningMessage: joinParts(warnings, '\n'),
     };
   }
 
